@@ -1,0 +1,51 @@
+import expo from 'eslint-config-expo/flat.js'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+
+const MAY_IMPORT = {
+  router: ['pages', 'components', 'stores', 'api', 'utils'],
+  pages: ['components', 'stores', 'api', 'utils'],
+  components: ['utils'],
+  stores: ['api', 'utils'],
+  api: ['utils'],
+  utils: [],
+}
+const layers = Object.keys(MAY_IMPORT)
+
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: [layer, ...allowed].map((name) => `./${name}`),
+  })),
+  {
+    target: './supabase/functions',
+    from: layers.filter((name) => name !== 'utils').map((name) => `./src/${name}`),
+  },
+  { target: ['./src', './supabase/functions', './App.js', './index.js'], from: './local' },
+]
+
+const TESTS = ['**/*.test.js', '**/testing/**']
+
+export default defineConfig([
+  globalIgnores(['android', 'ios', 'dist', '.data', '.expo', 'test-results', 'playwright-report']),
+  expo,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      // The type checker reports these, and it understands package exports.
+      'import/no-unresolved': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { zones }] } },
+  {
+    files: ['src/api/**', 'src/utils/**'],
+    rules: { 'no-restricted-imports': ['error', 'react'] },
+  },
+  { files: ['src/utils/**'], rules: { 'import/extensions': ['error', 'ignorePackages'] } },
+  { files: ['src/**/*.test.js', 'src/**/testing/**'], languageOptions: { globals: globals.jest } },
+])

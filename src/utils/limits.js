@@ -1,0 +1,9 @@
+// The database enforces the same figures; one table of cases tests both.
+export const LIMITS = {
+  segmentsPerTrip: 2000,
+  title: 200,
+  note: 10_000,
+  address: 500,
+  contactsPerSegment: 10,
+  tripDays: 731,
+}

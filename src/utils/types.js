@@ -1,0 +1,117 @@
+// The records as the app sees them. Dates are "YYYY-MM-DD", instants are ISO 8601 with an offset, and
+// amounts are decimal strings with their currency's own number of places.
+
+/**
+ * @typedef {object} User
+ * @property {string} id The Firebase uid.
+ * @property {'client' | 'advisor'} role
+ * @property {string} name
+ * @property {string} email
+ * @property {string | null} phone E.164.
+ * @property {string | null} advisorId
+ * @property {boolean} hideCommissions
+ */
+
+/** @typedef {Pick<User, 'id' | 'name' | 'email' | 'phone'>} Person */
+
+/** @typedef {{ user: User, advisor: Person | null }} Account */
+
+/**
+ * @typedef {object} Airport
+ * @property {string} iata
+ * @property {string} name
+ * @property {string} city
+ * @property {string} country ISO 3166-1 alpha-2.
+ * @property {string} tz
+ */
+
+/**
+ * @typedef {object} Trip
+ * @property {string} id
+ * @property {string} clientId
+ * @property {string} advisorId
+ * @property {string} title
+ * @property {string} startDate
+ * @property {string} endDate
+ * @property {string} destinationAirport
+ * @property {string} destinationCity
+ * @property {string} destinationTz
+ * @property {'draft' | 'active' | 'completed' | 'cancelled'} status
+ * @property {number} version Counts the advisor's edits of these fields, to refuse a stale one.
+ * @property {number} revision Rises with any change to the trip or its segments, to tell a device it is behind.
+ */
+
+/** @typedef {'flight' | 'hotel' | 'cruise' | 'transfer' | 'tour' | 'dining'} SegmentType */
+/** @typedef {'economy' | 'premium' | 'business' | 'first'} Cabin */
+/** @typedef {{ name: string, phone: string }} Contact */
+/** @typedef {{ name: string, phone: string, vehicle: string | null }} Driver */
+
+/**
+ * @typedef {object} FlightRow
+ * @property {string} id
+ * @property {string} carrier
+ * @property {string} number
+ * @property {string} date Local to the origin.
+ * @property {string} origin
+ * @property {string} originCity
+ * @property {string} originName
+ * @property {string} destination
+ * @property {string} destinationCity
+ * @property {string} destinationName
+ * @property {Cabin} cabin
+ * @property {string} fare
+ * @property {string} departsAt As scheduled.
+ * @property {string} arrivesAt As scheduled.
+ */
+
+/**
+ * @typedef {object} Segment
+ * @property {string} id
+ * @property {string} tripId
+ * @property {SegmentType} type
+ * @property {'proposed' | 'booked' | 'cancelled'} state
+ * @property {string} startAt
+ * @property {string | null} endAt
+ * @property {string} localTz
+ * @property {string | null} endTz Null when it ends in the zone where it starts.
+ * @property {string} title
+ * @property {string | null} supplier
+ * @property {Contact[]} contacts
+ * @property {string | null} confirmationNo
+ * @property {string | null} address
+ * @property {string | null} dropOffAddress
+ * @property {number | null} lat
+ * @property {number | null} lng
+ * @property {string | null} notes
+ * @property {string | null} price
+ * @property {string} currency
+ * @property {string | null} proposalId
+ * @property {number} version
+ * @property {FlightRow | null} flight
+ * @property {Driver | null} driver
+ */
+
+/** @typedef {Trip & { segments: Segment[] }} Itinerary A trip with its segments, in order of `startAt`. */
+
+/**
+ * What the advisor saves. The id is made on the device, so a repeated save is the same record, and
+ * `version` is the one that the edit was based on, or null for a new record.
+ * @typedef {Pick<Trip, 'id' | 'clientId' | 'title' | 'startDate' | 'endDate' | 'destinationAirport'>
+ *   & { version: number | null }} TripInput
+ */
+
+/**
+ * @typedef {Pick<FlightRow, 'carrier' | 'number' | 'date' | 'origin' | 'destination' | 'cabin' | 'fare'
+ *   | 'departsAt' | 'arrivesAt'>} FlightRowInput
+ */
+
+/**
+ * For a flight, the database takes the title, times, zones and price from the flight row.
+ * @typedef {Pick<Segment, 'id' | 'type' | 'startAt' | 'endAt' | 'localTz' | 'endTz' | 'title' | 'supplier'
+ *   | 'contacts' | 'confirmationNo' | 'address' | 'dropOffAddress' | 'notes' | 'price' | 'currency' | 'driver'>
+ *   & { version: number | null, flight: FlightRowInput | null }} SegmentInput
+ */
+
+/** @typedef {Pick<Person, 'name' | 'email' | 'phone'>} ClientInput */
+
+export {}

@@ -1,0 +1,55 @@
+import { isSupportedCountry, isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min'
+import { invalid } from './errors.js'
+import { plainText, quoted } from './typedText.js'
+
+/** @typedef {import('libphonenumber-js').PhoneNumber} PhoneNumber */
+
+const LABEL = /^(tel|telephone|phone|ph|mobile|mob|cell|whatsapp|[tmp])\b[ .:]*/i
+const EXTENSION = /\d\W*(x|ext|extension|#|,|;)[ .=]*\d+$/i
+
+/** "+44 20 7946 0123". @param {string} e164 */
+export const formatPhone = (e164) => parsePhoneNumberFromString(e164)?.formatInternational() ?? e164
+
+/** @param {string | null | undefined} e164 */
+export const countryOfPhone = (e164) => (e164 ? parsePhoneNumberFromString(e164)?.country : undefined)
+
+/**
+ * Ranges open faster than the tables are updated, so a number in an unknown range passes, unless it is
+ * one digit short of, or over, a number in a known range.
+ * @param {PhoneNumber} phone
+ */
+const isPlausible = (phone) =>
+  phone.isPossible() &&
+  ![`${phone.number}0`, phone.number.slice(0, -1)].some((near) => isValidPhoneNumber(near))
+
+/**
+ * @param {string} text
+ * @param {string | (string | undefined)[]} [country] Where a number with no country code may be from.
+ * @returns {string} E.164.
+ */
+export function parsePhone(text, country) {
+  const plain = plainText(text).replace(LABEL, '')
+  if (!plain) throw invalid('Enter a phone number.')
+  if (EXTENSION.test(plain)) throw invalid('Leave out the extension, or put it in the notes.')
+  // The bracketed zero of "+44 (0)20" is for callers at home.
+  const dialled = plain.replace(/^(\(?(?:\+|00)[\d )-]{1,6})\(0\)/, '$1').replace(/[ ().\-/·]/g, '')
+  if (!/^\+?\d{1,20}$/.test(dialled)) throw invalid(`${quoted(text)} is not a phone number.`)
+
+  const countries = [country].flat().flatMap((code) => (code && isSupportedCountry(code) ? [code] : []))
+  const abroad = /^(\+|00)/.test(dialled)
+  if (!abroad && !countries.length) throw invalid('Start with the country code, such as +44.')
+  const readings = [
+    ...countries.map((code) => parsePhoneNumberFromString(dialled, code)),
+    abroad ? parsePhoneNumberFromString(dialled.replace(/^00/, '+')) : undefined,
+  ].flatMap((phone) => phone ?? [])
+
+  const valid = readings.filter((phone) => phone.isValid())
+  const numbers = [...new Set((valid.length ? valid : readings.filter(isPlausible)).map((one) => one.number))]
+  if (numbers.length > 1) {
+    throw invalid(`This could be ${numbers.map(formatPhone).join(' or ')}. Start with the country code.`)
+  }
+  if (numbers.length) return numbers[0]
+  if (abroad && !readings.length) throw invalid(`${quoted(text)} has no known country code and number.`)
+  const advice = abroad ? '' : ' For another country, start with its code, such as +44.'
+  throw invalid(`${quoted(text)} has too few or too many digits.${advice}`)
+}

@@ -31,8 +31,8 @@ export function parsePhone(text, country) {
   const plain = plainText(text).replace(LABEL, '')
   if (!plain) throw invalid('Enter a phone number.')
   if (EXTENSION.test(plain)) throw invalid('Leave out the extension, or put it in the notes.')
-  // The bracketed zero of "+44 (0)20" is for callers at home.
-  const dialled = plain.replace(/^(\(?(?:\+|00)[\d )-]{1,6})\(0\)/, '$1').replace(/[ ().\-/·]/g, '')
+  // The library knows where the zero of "+44 (0)20" is dropped, and where it is dialled, as in Italy.
+  const dialled = plain.replace(/[ ().\-/·]/g, '')
   if (!/^\+?\d{1,20}$/.test(dialled)) throw invalid(`${quoted(text)} is not a phone number.`)
 
   const countries = [country].flat().flatMap((code) => (code && isSupportedCountry(code) ? [code] : []))

@@ -73,7 +73,9 @@ export function parseDate(text, from) {
   const months = MONTHS.flatMap((names, index) => (names.some(starting) ? [index + 1] : []))
   const weekday = WEEKDAYS.findIndex(starting)
   if (months.length > 1 || words.length !== months.length + (weekday < 0 ? 0 : 1)) throw unreadable
-  if (plain.includes(':')) throw unreadable
+  // A time of day or a range of days would otherwise pass for a year.
+  const isRange = months.length && /^\D*\d\d? ?- ?\d\d?(?!\d)/.test(plain)
+  if (isRange || plain.includes(':')) throw unreadable
 
   const month = months[0] ?? Number(/(\d+) ?月/.exec(plain)?.[1])
   const numbers = plain.replace(/\d+ ?月/, ' ').match(/\d+/g) ?? []

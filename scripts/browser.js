@@ -7,12 +7,12 @@ const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome
 
 /** The browser that the tests and benchmarks drive, or undefined when there is none. */
 export function findBrowser() {
-  const { CHROMIUM_PATH, PATH = '' } = process.env
-  if (CHROMIUM_PATH) {
-    if (!existsSync(CHROMIUM_PATH))
-      throw new Error(`CHROMIUM_PATH is ${CHROMIUM_PATH}, which does not exist.`)
-    return CHROMIUM_PATH
+  const chosen = process.env.CHROMIUM_PATH
+  if (chosen) {
+    if (!existsSync(chosen)) throw new Error(`CHROMIUM_PATH is ${chosen}, which does not exist.`)
+    return chosen
   }
-  const onPath = COMMANDS.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)))
+  const folders = String(process.env.PATH).split(delimiter)
+  const onPath = COMMANDS.flatMap((name) => folders.map((folder) => join(folder, name)))
   return [...onPath, MAC_CHROME, chromium.executablePath()].find((path) => existsSync(path))
 }

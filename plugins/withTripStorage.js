@@ -1,0 +1,30 @@
+import plugins from 'expo/config-plugins.js'
+import { withAndroidFile } from './edits.js'
+
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = plugins
+
+/**
+ * Makes room for saved trips on Android, and keeps them on the one device.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withTripStorage = (config) => {
+  config = withGradleProperties(config, (mod) => {
+    // The default of 6 MB is a few large trips.
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '200',
+    )
+    return mod
+  })
+
+  // From Android 12, allowBackup no longer stops a transfer to a new phone.
+  config = withAndroidFile(config, { from: 'android/no_backup.xml', to: 'main/res/xml/no_backup.xml' })
+  return withAndroidManifest(config, (mod) => {
+    const { $: attributes } = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults)
+    attributes['android:dataExtractionRules'] = '@xml/no_backup'
+    return mod
+  })
+}
+
+export default withTripStorage

@@ -1,0 +1,95 @@
+// What can be checked of the phone apps without Xcode or the Android SDK.
+import assert from 'node:assert/strict'
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { after, before, describe, test } from 'node:test'
+import { differences } from './compare.js'
+import { expo, prebuildInto, ROOT } from './expo.js'
+
+const HERMES_MAGIC = 'c61fbc03c103191f'
+
+const scratch = mkdtempSync(join(tmpdir(), 'itinerary-native-'))
+after(() => rmSync(scratch, { recursive: true, force: true }))
+
+/** @param {string} path */
+const megabytes = (path) => `${(statSync(path).size / 1e6).toFixed(2)} MB`
+
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} release bundle compiles to Hermes bytecode`, (t) => {
+    const output = join(scratch, platform)
+    expo(['export', '--platform', platform, '--source-maps', '--output-dir', output], ROOT)
+    const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'))
+    const bundle = join(output, fileMetadata[platform].bundle)
+    assert.equal(readFileSync(bundle).toString('hex', 0, 8), HERMES_MAGIC)
+
+    /** @type {{ sources: string[] }} */
+    const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'))
+    const strays = sources.filter((source) => /^\/(local\/|src\/.*\.web\.js$)/.test(source))
+    assert.ok(sources.includes('/App.js'))
+    assert.deepEqual(strays, [], 'Code for the browser or the local stack is in the phone bundle.')
+    t.diagnostic(
+      `${platform}: ${megabytes(bundle)} of bytecode, and a source map of ${megabytes(`${bundle}.map`)}`,
+    )
+  })
+}
+
+test('ios/ and android/ are in step with the app config', () => {
+  const generated = join(scratch, 'current')
+  prebuildInto(generated)
+  const lines = differences(ROOT, generated)
+  assert.ok(lines.length === 0, ['Run `npm run prebuild`, then `git add ios android`.', ...lines].join('\n'))
+})
+
+describe('projects generated with production settings', () => {
+  const generated = join(scratch, 'production')
+  const settings = {
+    appUrl: 'https://trips.agency.example',
+    firebase: { projectId: 'agency', linkDomain: 'links.agency.example' },
+    sentryDsn: 'http://key@127.0.0.1/1',
+    bugsnagApiKey: '0123456789abcdef0123456789abcdef',
+  }
+  before(() =>
+    prebuildInto(generated, {
+      APP_ID: 'example.agency.trips',
+      EXPO_PUBLIC_SETTINGS: JSON.stringify(settings),
+    }),
+  )
+
+  /** @param {string} path @param {string[]} texts */
+  function assertHolds(path, ...texts) {
+    const contents = readFileSync(join(generated, path), 'utf8').replace(/>\s+</g, '><')
+    for (const text of texts) assert.ok(contents.includes(text), `${path} lacks ${text}`)
+  }
+  const manifest = 'android/app/src/main/AndroidManifest.xml'
+
+  test('start the crash reporters with their keys', () => {
+    for (const name of /** @type {const} */ (['sentryDsn', 'bugsnagApiKey'])) {
+      assertHolds(
+        'ios/Itinerary/Info.plist',
+        `<key>CrashReports.${name}</key><string>${settings[name]}</string>`,
+      )
+      assertHolds(manifest, `android:name="CrashReports.${name}" android:value="${settings[name]}"`)
+    }
+    assertHolds('ios/Itinerary/AppDelegate.swift', 'CrashReports.start()', 'FirebaseApp.configure()')
+    assertHolds(
+      'android/app/src/main/java/example/agency/trips/MainApplication.kt',
+      'itinerary.CrashReports.start(this)',
+    )
+    assertHolds('android/app/src/main/java/itinerary/CrashReports.kt', 'package itinerary\n')
+  })
+
+  test('open sign-in links', () => {
+    assertHolds(
+      'ios/Itinerary/Itinerary.entitlements',
+      'applinks:links.agency.example',
+      'applinks:trips.agency.example',
+    )
+    assertHolds(
+      manifest,
+      'android:autoVerify="true"',
+      'android:host="links.agency.example" android:pathPrefix="/__/auth/links"',
+      'android:host="trips.agency.example" android:pathPrefix="/sign-in"',
+    )
+  })
+})

@@ -1,0 +1,76 @@
+import { createPostgresConnection } from '@supabase/lite/postgres'
+import { codeOf, messageOf, StartError } from '../errors.js'
+import { SEARCH_PATH, TIMESTAMPTZ, toIsoInstant } from './session.js'
+
+/**
+ * Lite has already encoded a JSON argument, and its serializer would do so a second time.
+ * @param {number} oid
+ */
+const jsonType = (oid) => ({
+  to: oid,
+  from: [oid],
+  serialize: (/** @type {unknown} */ value) => (typeof value === 'string' ? value : JSON.stringify(value)),
+  parse: JSON.parse,
+})
+
+const types = {
+  json: jsonType(114),
+  jsonb: jsonType(3802),
+  timestamptz: {
+    to: TIMESTAMPTZ,
+    from: [TIMESTAMPTZ],
+    serialize: (/** @type {unknown} */ value) => (value instanceof Date ? value.toISOString() : value),
+    parse: toIsoInstant,
+  },
+}
+
+/**
+ * Where the database is, without the password.
+ * @param {string} url
+ */
+function placeOf(url) {
+  if (!/^postgres(ql)?:\/\//.test(url) || !URL.canParse(url)) {
+    throw new StartError('DATABASE_URL must look like postgres://user:password@host:5432/database.')
+  }
+  const { host, pathname } = new URL(url)
+  return host + pathname
+}
+
+/**
+ * @param {string} url
+ * @returns {Promise<import('./index.js').Engine>}
+ */
+export async function openServer(url) {
+  const place = placeOf(url)
+  const connection = createPostgresConnection({
+    url,
+    postgresOptions: {
+      types,
+      connect_timeout: 10,
+      max_lifetime: null,
+      onnotice() {},
+      connection: { search_path: SEARCH_PATH },
+    },
+  })
+  const { driver } = connection
+  const close = () => driver.end({ timeout: 2 })
+
+  try {
+    const [{ is_superuser }] = await driver`show is_superuser`
+    if (is_superuser !== 'on') throw new Error("the user must be a superuser, to create Supabase's roles")
+    // Held for as long as this connection lives.
+    const holder = await driver.reserve()
+    const [{ locked }] = await holder`select pg_try_advisory_lock(hashtext('local stack')) as locked`
+    holder.release()
+    if (!locked) throw new Error('another stack is running on it')
+  } catch (error) {
+    await close()
+    const reason = messageOf(error) || codeOf(error)
+    throw new StartError(
+      `Cannot use the database at ${place}: ${reason}. Check DATABASE_URL, or unset it to use the embedded database.`,
+    )
+  }
+
+  // The third argument runs after a reconnection, to catch up on what was missed.
+  return { connection, listen: (channel, onNotify) => driver.listen(channel, onNotify, onNotify), close }
+}

@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+const PREFIX = 'itinerary:'
+// Android cannot read back a row over 2 MB, so a long value is kept in parts.
+const PART_LENGTH = 500_000
+
+/** @param {string} text */
+function split(text) {
+  const parts = []
+  for (let start = 0; start < text.length;) {
+    const splitsPair = (text.codePointAt(start + PART_LENGTH - 1) ?? 0) > 0xffff
+    const end = start + PART_LENGTH - (splitsPair ? 1 : 0)
+    parts.push(text.slice(start, end))
+    start = end
+  }
+  return parts
+}
+
+/** @param {string} row */
+const keyOfRow = (row) => row.slice(PREFIX.length, row.lastIndexOf('#'))
+
+/** @param {(key: string) => boolean} wanted */
+const rowsWhere = async (wanted) =>
+  (await AsyncStorage.getAllKeys()).filter((row) => row.startsWith(PREFIX) && wanted(keyOfRow(row)))
+
+/** @returns {Promise<[key: string, text: string][]>} */
+export async function readAll() {
+  const rows = new Map(await AsyncStorage.multiGet(await rowsWhere(() => true)))
+  return [...new Set([...rows.keys()].map(keyOfRow))].map((key) => {
+    let text = ''
+    for (let index = 0, part; (part = rows.get(`${PREFIX}${key}#${index}`)); index++) text += part
+    return [key, text]
+  })
+}
+
+/** @param {string} key @param {string} text */
+export async function write(key, text) {
+  // The empty last part ends the value, in the same write, if an earlier one was longer.
+  await AsyncStorage.multiSet([...split(text), ''].map((part, index) => [`${PREFIX}${key}#${index}`, part]))
+}
+
+/** @param {(key: string) => boolean} unwanted */
+export async function removeWhere(unwanted) {
+  const rows = await rowsWhere(unwanted)
+  if (rows.length) await AsyncStorage.multiRemove(rows)
+}
+
+/** A phone never evicts an app's storage. */
+export function askToKeep() {}

@@ -1,0 +1,1 @@
+export const embeddedSettings = process.env.EXPO_PUBLIC_SETTINGS

@@ -1,0 +1,46 @@
+import { supabase } from './database'
+import { newId } from './ids'
+import { fromWire } from './naming'
+
+const RETRY_AFTER = 5000
+
+/**
+ * Listens for new and changed rows. Nothing is replayed, so `onConnect` must catch up on what was missed.
+ * @template Row
+ * @param {{ table: string, column: string, value: string, onConnect: () => void, onRow: (row: Row) => void }} watch
+ * @returns {() => void} Stops listening.
+ */
+export function watchRows({ table, column, value, onConnect, onRow }) {
+  /** @type {import('@supabase/supabase-js').RealtimeChannel | undefined} */
+  let channel
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let retry
+  let stopped = false
+
+  async function join() {
+    // Joining before the token is set would listen as nobody.
+    await supabase.realtime.setAuth().catch(() => {})
+    if (stopped) return
+    channel = supabase
+      .channel(`${table}:${newId()}`)
+      .on(
+        'postgres_changes',
+        { event: '*', schema: 'public', table, filter: `${column}=eq.${value}` },
+        (change) => {
+          if (change.eventType !== 'DELETE') onRow(/** @type {Row} */ (fromWire(change.new)))
+        },
+      )
+      .subscribe((status) => {
+        if (status === 'SUBSCRIBED') onConnect()
+        // The library rejoins after a dropped socket, but not after the server closes over an expired token.
+        if (status === 'CLOSED' && !stopped) retry = setTimeout(join, RETRY_AFTER)
+      })
+  }
+
+  join()
+  return () => {
+    stopped = true
+    clearTimeout(retry)
+    if (channel) supabase.removeChannel(channel)
+  }
+}

@@ -1,0 +1,21 @@
+import { embeddedSettings } from './embeddedSettings'
+
+/**
+ * The app's public configuration. Nothing here is a secret.
+ * @typedef {object} Settings
+ * @property {string} appUrl
+ * @property {string} supabaseUrl
+ * @property {string} supabaseAnonKey
+ * @property {{ apiKey: string, projectId: string, linkDomain?: string }} firebase
+ * @property {string} [authEmulatorUrl]
+ * @property {boolean} [demo] True while the services behind the app are simulators.
+ * @property {string} [sentryDsn]
+ * @property {string} [bugsnagApiKey]
+ * @property {string} [bugsnagEndpoint]
+ */
+
+if (!embeddedSettings)
+  throw new Error('This build has no settings: set EXPO_PUBLIC_SETTINGS and build again.')
+
+/** @type {Settings} */
+export const settings = JSON.parse(embeddedSettings)

@@ -1,0 +1,57 @@
+import { Modal, ScrollView, View } from 'react-native'
+import { Button } from './Button'
+import { Card } from './Card'
+import { Notice } from './Notice'
+import { Text } from './Text'
+import { makeStyles, space } from './theme'
+
+/** Shown for as long as it is rendered. @param {{ title: string, onClose: () => void, children: import('react').ReactNode }} props */
+export function Dialog({ title, onClose, children }) {
+  const styles = useStyles()
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+        keyboardShouldPersistTaps="handled"
+      >
+        <Card style={styles.dialog}>
+          <Text variant="heading" level={2}>
+            {title}
+          </Text>
+          {children}
+        </Card>
+      </ScrollView>
+    </Modal>
+  )
+}
+
+/**
+ * Asks before something that cannot be undone.
+ * @param {{ title: string, message: string, confirmLabel: string, keepLabel: string, onConfirm: () => unknown,
+ *   onClose: () => void, busy?: boolean, error?: string }} props
+ */
+export function ConfirmDialog({ title, message, confirmLabel, keepLabel, onConfirm, onClose, busy, error }) {
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text tone="muted">{message}</Text>
+      {!!error && <Notice>{error}</Notice>}
+      <View style={{ gap: space.sm, marginTop: space.xs }}>
+        <Button label={keepLabel} onPress={onClose} />
+        <Button kind="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
+      </View>
+    </Dialog>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
+  dialog: { width: '100%', maxWidth: 400, padding: space.page },
+}))

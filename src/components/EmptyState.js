@@ -1,0 +1,23 @@
+import { View } from 'react-native'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { space } from './theme'
+
+/** Its children are the way forward.
+ * @param {{ icon: import('./Icon').Glyph, title?: string, message: string, children?: import('react').ReactNode }} props */
+export function EmptyState({ icon, title, message, children }) {
+  return (
+    <View style={{ alignItems: 'center', gap: space.md, paddingVertical: 56, paddingHorizontal: space.page }}>
+      <Icon icon={icon} size={36} tone="accent" />
+      {!!title && (
+        <Text variant="heading" level={2} style={{ textAlign: 'center' }}>
+          {title}
+        </Text>
+      )}
+      <Text tone="muted" style={{ textAlign: 'center', maxWidth: 340 }}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  )
+}

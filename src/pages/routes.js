@@ -1,0 +1,22 @@
+/** @typedef {{ Trips: undefined, Home: undefined, Account: undefined }} TabRoutes */
+
+/**
+ * @typedef {{
+ *   Tabs: import('@react-navigation/native').NavigatorScreenParams<TabRoutes> | undefined,
+ *   TripDetail: { tripId: string },
+ *   SegmentDetail: { tripId: string, segmentId: string },
+ *   SetPassword: undefined,
+ *   TripEditor: { tripId?: string, clientId?: string } | undefined,
+ *   SegmentEditor: { tripId: string, segmentId?: string, date?: string },
+ *   ClientEditor: { clientId?: string } | undefined,
+ * }} Routes
+ */
+
+/**
+ * @template {keyof Routes} Name
+ * @typedef {import('@react-navigation/stack').StackScreenProps<Routes, Name>} PageProps
+ */
+
+/** @typedef {{ navigation: Pick<import('@react-navigation/native').NavigationProp<Routes & TabRoutes>, 'navigate'> }} TabProps */
+
+export {}

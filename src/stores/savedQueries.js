@@ -1,0 +1,46 @@
+import { hashKey } from '@tanstack/react-query'
+import { create } from 'zustand'
+import { reportError } from '../api/crashReports'
+import { removeRecords, writeRecord } from './device'
+
+/** @import { QueryClient, QueryKey } from '@tanstack/react-query' */
+
+// Only queries whose key starts with one of these are kept on the device, a record each.
+const SAVED = ['trips', 'itinerary', 'clients']
+
+/** By query hash: whether its latest data reached the device. */
+const useSaves = create(() => /** @type {Record<string, boolean>} */ ({}))
+
+/** @param {QueryKey} key @returns {boolean | undefined} Undefined until the first write ends. */
+export const useIsSaved = (key) => useSaves((saves) => saves[hashKey(key)])
+
+/**
+ * Fills the cache from the device's records, then keeps those in step with it.
+ * @param {QueryClient} queryClient @param {string} uid @param {Map<string, unknown>} records
+ * @returns {() => void} Stops saving.
+ */
+export function keepQueriesSaved(queryClient, uid, records) {
+  const prefix = `${uid}/query/`
+  /** @type {Record<string, boolean>} */
+  const restored = {}
+  for (const [key, record] of records) {
+    if (!key.startsWith(prefix)) continue
+    const hash = key.slice(prefix.length)
+    const { data, updatedAt } = /** @type {{ data: unknown, updatedAt: number }} */ (record)
+    queryClient.setQueryData(JSON.parse(hash), data, { updatedAt })
+    restored[hash] = true
+  }
+  useSaves.setState(restored, true)
+
+  return queryClient.getQueryCache().subscribe((event) => {
+    const { queryKey, queryHash, state } = event.query
+    if (!SAVED.includes(queryKey[0])) return
+    if (event.type === 'removed') removeRecords((key) => key === prefix + queryHash).catch(reportError)
+    if (event.type === 'updated' && event.action.type === 'success') {
+      writeRecord(prefix + queryHash, { data: state.data, updatedAt: state.dataUpdatedAt }).then(
+        () => useSaves.setState({ [queryHash]: true }),
+        () => useSaves.setState({ [queryHash]: false }),
+      )
+    }
+  })
+}

@@ -1,0 +1,123 @@
+import { create } from 'zustand'
+import * as auth from '../api/auth'
+import { UNKNOWN_ACCOUNT } from '../api/authErrors'
+import { reportError } from '../api/crashReports'
+import { askToKeep } from '../api/deviceStore'
+import { forgetPlace, watchSignInLinks } from '../api/links'
+import { fetchAccount } from '../api/people'
+import { invalid } from '../utils/errors.js'
+import { readRecords, removeRecords, writeRecord } from './device'
+import { createQueryClient } from './queryClient'
+import { keepQueriesSaved } from './savedQueries'
+import { startSync } from './sync'
+
+/** @import { Account } from '../utils/types.js' */
+
+/**
+ * @typedef {object} Session
+ * @property {Account} account
+ * @property {import('@tanstack/react-query').QueryClient} queryClient
+ * @property {() => Promise<void>} catchUp
+ * @property {() => void} stop
+ */
+
+/** @typedef {{ started: boolean, session: Session | null, signInLink: string | null }} SessionState */
+
+export const useSession = create(
+  () => /** @type {SessionState} */ ({ started: false, session: null, signInLink: null }),
+)
+
+const signedInUid = () => useSession.getState().session?.account.user.id
+
+/** For pages behind the sign-in. */
+export function useAccount() {
+  const account = useSession((state) => state.session?.account)
+  if (!account) throw new Error('Nobody is signed in')
+  return account
+}
+
+/** @param {Account} account */
+export function noteAccount(account) {
+  const { session } = useSession.getState()
+  if (session?.account.user.id !== account.user.id) return
+  if (JSON.stringify(session.account) !== JSON.stringify(account)) {
+    useSession.setState({ session: { ...session, account } })
+  }
+  writeRecord('account', account).catch(reportError)
+}
+
+async function refreshAccount() {
+  const uid = signedInUid()
+  const account = await fetchAccount()
+  if (account) noteAccount(account)
+  // The advisor has moved the account to another address.
+  else if (uid && uid === signedInUid()) await signOut()
+}
+
+/** @param {Account} account @param {Map<string, unknown>} records */
+function open(account, records) {
+  const queryClient = createQueryClient()
+  const stopSaving = keepQueriesSaved(queryClient, account.user.id, records)
+  const sync = startSync(queryClient, account.user, refreshAccount)
+  const stop = () => {
+    sync.stop()
+    stopSaving()
+    queryClient.clear()
+  }
+  useSession.setState({ session: { account, queryClient, catchUp: sync.catchUp, stop } })
+}
+
+/** Ends the session and removes everything of that person's from the device. */
+async function close() {
+  const { session } = useSession.getState()
+  if (!session) return
+  const { id } = session.account.user
+  useSession.setState({ session: null })
+  session.stop()
+  forgetPlace()
+  await removeRecords((key) => key === 'account' || key.startsWith(`${id}/`)).catch(reportError)
+}
+
+/** Reads the role of whoever Firebase has signed in, and opens their session. */
+export async function enter() {
+  const account = await fetchAccount()
+  if (!account) {
+    await auth.signOut()
+    throw invalid(UNKNOWN_ACCOUNT, 'email')
+  }
+  const { id } = account.user
+  if (id !== auth.currentUid() || id === signedInUid()) return
+  close()
+  removeRecords((key) => !key.startsWith(`${id}/`)).catch(reportError)
+  open(account, new Map())
+  noteAccount(account)
+  askToKeep()
+}
+
+export async function signOut() {
+  await Promise.all([close(), auth.signOut()])
+}
+
+/** Opens the saved session without waiting for Firebase or the network, then follows Firebase. */
+export async function startSession() {
+  const [records] = await Promise.all([
+    readRecords(),
+    watchSignInLinks((signInLink) => useSession.setState({ signInLink })),
+  ])
+  const account = /** @type {Account | undefined} */ (records.get('account'))
+  if (account) {
+    open(account, records)
+    useSession.setState({ started: true })
+  }
+  let first = true
+  auth.watchUser(async (uid) => {
+    const resuming = first
+    first = false
+    if (uid !== signedInUid()) {
+      await close()
+      // Later sign-ins call `enter` themselves, to show its errors.
+      if (uid && resuming) await enter().catch(reportError)
+    }
+    useSession.setState({ started: true })
+  })
+}

@@ -1,0 +1,48 @@
+// Creates an advisor on the hosted project that the environment or .env names, or else on the local stack.
+import { existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { parseArgs, parseEnv } from 'node:util'
+import { parseEmail } from '../src/utils/email.js'
+import { parsePhone } from '../src/utils/phone.js'
+import { createAccounts } from '../supabase/functions/api/accounts.js'
+import { readEnv } from '../supabase/functions/api/env.js'
+import { describeFailure } from '../supabase/functions/api/http.js'
+
+const USAGE =
+  'Usage: npm run add-advisor -- --name "Ada Lovelace" --email ada@example.com [--phone +442079460123]'
+
+/** @param {string} path */
+const readEnvFile = (path) => /** @type {Record<string, string>} */ (parseEnv(readFileSync(path, 'utf8')))
+
+function readArguments() {
+  const text = /** @type {const} */ ({ type: 'string' })
+  const { name, email, phone } = parseArgs({ options: { name: text, email: text, phone: text } }).values
+  if (!name || !email) throw new Error(USAGE)
+  return { name, email: parseEmail(email), phone: phone ? parsePhone(phone) : null }
+}
+
+function findProject() {
+  const variables = { ...(existsSync('.env') ? readEnvFile('.env') : {}), ...process.env }
+  if (variables.SUPABASE_URL) return { env: readEnv(variables), isLocal: false }
+  const path = join(variables.DATA_DIR || '.data', 'server.env')
+  if (!existsSync(path)) {
+    throw new Error(
+      `No local stack is running (${path} is missing). Run npm start, or name a hosted project as docs/deployment.md shows.`,
+    )
+  }
+  return { env: readEnv(readEnvFile(path)), isLocal: true }
+}
+
+try {
+  const input = readArguments()
+  const { env, isLocal } = findProject()
+  const { person, linkSent } = await createAccounts(env).saveAndInvite(input)
+  console.log(`${person.name} is now an advisor on ${env.SUPABASE_URL}.`)
+  if (!linkSent) console.log('No sign-in link could be sent. They can ask for one on the Sign in page.')
+  else if (isLocal)
+    console.log(`The local stack sends no mail: the sign-in link is at ${env.SUPABASE_URL}/demo.`)
+  else console.log(`A sign-in link was sent to ${person.email}.`)
+} catch (error) {
+  console.error(describeFailure(error))
+  process.exitCode = 1
+}

@@ -1,0 +1,4 @@
+/* global Deno */
+import { createApp } from './app.js'
+
+Deno.serve(createApp(Deno.env.toObject()).fetch)

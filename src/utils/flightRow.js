@@ -5,8 +5,8 @@ import { plainText, quoted } from './typedText.js'
 /** @type {import('./types.js').Cabin[]} */
 export const CABINS = ['economy', 'premium', 'business', 'first']
 
-const CARRIER_RULE = 'An airline code has two letters or digits, such as BA.'
-const NUMBER_RULE = 'A flight number has 1 to 4 digits.'
+const CARRIER_RULE = 'Use the airline’s 2-character code.'
+const NUMBER_RULE = 'A flight number is 1 to 4 digits.'
 
 /** @param {string | undefined} text */
 const compact = (text) =>

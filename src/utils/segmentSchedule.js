@@ -1,4 +1,4 @@
-import { refuse, within } from './formReader.js'
+import { attempt, refuse, within } from './formReader.js'
 import { readMoment, suggestDate } from './moments.js'
 import { HOUR, instantsAt, localDate, toMs, zoneLabel, zoneOf } from './time.js'
 import { isBlank } from './typedText.js'
@@ -10,6 +10,9 @@ export const needsEnd = (type) => type === 'hotel' || type === 'cruise'
 
 /** @param {SegmentType} type */
 export const mayEndElsewhere = (type) => type !== 'hotel' && type !== 'dining'
+
+/** Half-typed text such as "est" or "GB" is also a zone to the library. @param {string} tz */
+const isZoneName = (tz) => /\/|^UTC$/.test(tz) && attempt(() => zoneOf(tz).name) === tz
 
 /** A dinner from 21:00 to 00:30 ends the next day. One from 19:00 to 18:00 is a slip. @param {string} start @param {string} time @param {string} tz */
 function suggestEndDate(start, time, tz) {
@@ -26,7 +29,8 @@ function suggestEndDate(start, time, tz) {
  */
 export function readSchedule(read, values, { from, firstDate, zonesAt }) {
   /** @param {string} field @param {string} tz */
-  const known = (field, tz) => read(field, () => zoneOf(tz) && tz)
+  const known = (field, tz) =>
+    read(field, () => (isZoneName(tz) ? tz : refuse('Choose a time zone from the list.')))
   /** @param {string | undefined} date @param {string | undefined} time */
   const possibleZones = (date, time) => {
     const zones = zonesAt(date ?? firstDate, time ?? '12:00')

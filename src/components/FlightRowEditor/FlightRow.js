@@ -1,0 +1,83 @@
+import { View } from 'react-native'
+import { placeOf, readLegTimes } from '../../utils/flightLeg.js'
+import { CABINS } from '../../utils/flightRow.js'
+import { createReader } from '../../utils/formReader.js'
+import { formatDayShift, formatDuration } from '../../utils/time.js'
+import { capitalise } from '../../utils/words.js'
+import { Button } from '../Button'
+import { Card } from '../Card'
+import { AmountField } from '../form/AmountField'
+import { ChoiceField } from '../form/ChoiceField'
+import { FieldRow } from '../form/layout'
+import { DateField, OccurrenceField, TimeField } from '../form/MomentFields'
+import { AirportField } from '../form/PlaceFields'
+import { Text } from '../Text'
+import { FlightCode } from './FlightCode'
+
+/** @typedef {import('../../utils/flightLeg.js').LegValues} LegValues */
+
+/**
+ * @typedef {object} SharedProps
+ * @property {import('../form/PlaceFields').AirportSearch} searchAirports
+ * @property {string} from Settles a date typed with no year.
+ * @property {string} near Where the date picker opens.
+ * @property {boolean} [withTimes]
+ */
+
+const CABIN_CHOICES = CABINS.map((value) => ({ value, label: capitalise(value) }))
+
+/** "Departs, London". @param {string} verb @param {LegValues['origin']} airport */
+const atPlace = (verb, airport) => [verb, placeOf(airport)?.city].filter(Boolean).join(', ')
+
+/** @param {{ name: string, leg: LegValues, from: string, near: string }} props */
+function FlightTimes({ name, leg, from, near }) {
+  const { departure, arrival, duration = 0 } = readLegTimes(createReader().read, leg, from)
+  const shift = departure.date && arrival.date && formatDayShift(departure.date, arrival.date)
+  return (
+    <>
+      <FieldRow>
+        <TimeField name={`${name}.departure.time`} label={atPlace('Departs', leg.origin)} />
+        <TimeField name={`${name}.arrival.time`} label={atPlace('Arrives', leg.destination)} note={shift} />
+        <DateField
+          name={`${name}.arrival.date`}
+          label="Arrival date"
+          from={from}
+          near={departure.date ?? near}
+          suggestion={arrival.date}
+          placeholder="From the times"
+        />
+      </FieldRow>
+      <OccurrenceField name={`${name}.departure.occurrence`} moment={departure} />
+      <OccurrenceField name={`${name}.arrival.occurrence`} moment={arrival} />
+      {duration > 0 && (
+        <Text variant="small" tone="text" figures>
+          {formatDuration(duration)} in the air
+        </Text>
+      )}
+    </>
+  )
+}
+
+/** @param {SharedProps & { leg: LegValues, index: number, onRemove?: () => void }} props */
+export function FlightRow({ leg, index, onRemove, searchAirports, from, near, withTimes = true }) {
+  const name = `legs[${index}]`
+  const title = `Flight ${index + 1}`
+  return (
+    <View role="group" aria-label={title}>
+      <Card title={title}>
+        <FieldRow>
+          <FlightCode name={name} leg={leg} />
+          <DateField name={`${name}.departure.date`} label="Date" from={from} near={near} />
+        </FieldRow>
+        <FieldRow>
+          <AirportField name={`${name}.origin`} label="From" searchAirports={searchAirports} />
+          <AirportField name={`${name}.destination`} label="To" searchAirports={searchAirports} />
+        </FieldRow>
+        {withTimes && <FlightTimes name={name} leg={leg} from={from} near={near} />}
+        <ChoiceField name={`${name}.cabin`} label="Cabin" choices={CABIN_CHOICES} />
+        <AmountField name={`${name}.fare`} label="Fare" choosesCurrency={index === 0} />
+        {onRemove && <Button kind="quiet" label={`Remove flight ${index + 1}`} onPress={onRemove} />}
+      </Card>
+    </View>
+  )
+}

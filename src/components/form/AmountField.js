@@ -1,0 +1,52 @@
+import { getIn } from 'final-form'
+import { CURRENCIES, SYMBOLS } from '../../utils/currencies.js'
+import { amountToText, formatAmount, parseAmount } from '../../utils/money.js'
+import { searchCurrencies } from '../../utils/options.js'
+import { Text } from '../Text'
+import { FieldRow } from './layout'
+import { SearchField } from './SearchField'
+import { LITERAL, TextField } from './TextField'
+import { useFormField, useValues } from './useFormField'
+
+/** @param {{ name: string }} props */
+function CurrencyField({ name }) {
+  const field = useFormField(name)
+  return (
+    <SearchField
+      field={field}
+      label="Currency"
+      width={90}
+      autoCapitalize="characters"
+      text={field.value}
+      search={searchCurrencies}
+      onType={field.change}
+    />
+  )
+}
+
+/**
+ * An amount in the form's `currency`. One amount on a form sets `choosesCurrency`.
+ * @param {{ name: string, label: string, hint?: string, choosesCurrency?: boolean }} props
+ */
+export function AmountField({ name, label, hint, choosesCurrency }) {
+  const values = /** @type {{ currency: string }} */ (useValues())
+  const { currency } = values
+  const isBare = /^[\d.,' ]*$/.test(getIn(values, name))
+  const isKnown = CURRENCIES.some(({ code }) => code === currency)
+  /** @param {string} text */
+  function understand(text) {
+    const amount = parseAmount(text, currency)
+    return text === amountToText(amount, currency) ? text : formatAmount(amount, currency)
+  }
+  return (
+    <FieldRow>
+      <TextField
+        {...LITERAL}
+        {...{ name, label, hint, understand }}
+        inputMode="decimal"
+        before={isBare && isKnown && <Text tone="muted">{SYMBOLS[currency] ?? currency}</Text>}
+      />
+      {choosesCurrency && <CurrencyField name="currency" />}
+    </FieldRow>
+  )
+}

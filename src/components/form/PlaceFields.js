@@ -1,0 +1,49 @@
+import { placeOf } from '../../utils/flightLeg.js'
+import { airportOptions, zoneOptions } from '../../utils/options.js'
+import { zoneLabel } from '../../utils/time.js'
+import { isBlank, plainText } from '../../utils/typedText.js'
+import { SearchField } from './SearchField'
+import { useFormField } from './useFormField'
+
+/** @typedef {(query: string) => Promise<import('../../utils/types.js').Airport[]>} AirportSearch */
+
+/** @param {AirportSearch} searchAirports @param {string} query */
+const findAirports = async (searchAirports, query) => (isBlank(query) ? [] : searchAirports(plainText(query)))
+
+/** @param {{ name: string, label: string, hint?: string, searchAirports: AirportSearch }} props */
+export function AirportField({ name, searchAirports, ...rest }) {
+  /** @type {ReturnType<typeof useFormField<import('../../utils/flightLeg.js').AirportValue>>} */
+  const field = useFormField(name)
+  const place = placeOf(field.value)
+  return (
+    <SearchField
+      field={field}
+      text={place?.iata ?? String(field.value)}
+      detail={place?.city}
+      placeholder="City or code"
+      search={async (query) => airportOptions(query, await findAirports(searchAirports, query))}
+      onType={field.change}
+      {...rest}
+    />
+  )
+}
+
+/**
+ * Shows `tz`, which is the default until the advisor chooses another.
+ * @param {{ name: string, label: string, tz?: string, offset?: string, hint?: string, searchAirports: AirportSearch }} props
+ */
+export function ZoneField({ name, tz, offset, searchAirports, ...rest }) {
+  const field = useFormField(name)
+  return (
+    <SearchField
+      field={field}
+      text={zoneLabel(tz ?? field.value)}
+      detail={offset}
+      placeholder="City"
+      // Airports know the zone of towns that no zone is named after. Offline, the names alone will do.
+      search={async (query) => zoneOptions(query, await findAirports(searchAirports, query).catch(() => []))}
+      onType={(query) => field.change(plainText(query))}
+      {...rest}
+    />
+  )
+}

@@ -1,0 +1,90 @@
+import { newId } from '../../api/ids'
+import { Card } from '../../components/Card'
+import { FlightRowEditor } from '../../components/FlightRowEditor'
+import { AmountField } from '../../components/form/AmountField'
+import { ChoiceField } from '../../components/form/ChoiceField'
+import { FieldRow, TwoColumns } from '../../components/form/layout'
+import { LITERAL, TextField } from '../../components/form/TextField'
+import { useValues } from '../../components/form/useFormField'
+import { SEGMENT_ICONS } from '../../components/segmentIcons'
+import { searchAirports } from '../../stores/airports'
+import { placeOf } from '../../utils/flightLeg.js'
+import { createReader } from '../../utils/formReader.js'
+import { phoneCountries } from '../../utils/segmentForm.js'
+import { needsEnd, readSchedule } from '../../utils/segmentSchedule.js'
+import { capitalise } from '../../utils/words.js'
+import { ContactsCard, DriverCard } from './PeopleCards'
+import { ScheduleFields } from './ScheduleFields'
+import { WORDING } from './wording'
+
+const TYPES = Object.entries(SEGMENT_ICONS).map(([value, icon]) => ({
+  value,
+  icon,
+  label: capitalise(value),
+}))
+
+/** @param {{ context: import('../../utils/segmentForm.js').SegmentContext, saved?: import('../../utils/types.js').Segment }} props */
+export function SegmentFields({ context, saved }) {
+  const values = /** @type {import('../../utils/segmentForm.js').SegmentValues} */ (useValues())
+  const { type } = values
+  const schedule = readSchedule(createReader().read, values, context)
+  const countries = phoneCountries(
+    type === 'flight' ? placeOf(values.legs[0].origin)?.tz : schedule.start.tz,
+    context,
+  )
+
+  const what =
+    type === 'flight' ? (
+      <FlightRowEditor
+        searchAirports={searchAirports}
+        newId={newId}
+        from={context.from}
+        near={context.firstDate}
+      />
+    ) : (
+      <>
+        <Card title={type}>
+          <TextField name="title" label="Title" placeholder={WORDING[type].example} />
+          <ScheduleFields values={values} schedule={schedule} wording={WORDING[type]} context={context} />
+          <TextField name="address" label={WORDING[type].address} />
+          {type === 'transfer' && <TextField name="dropOffAddress" label="Drop-off address" />}
+        </Card>
+        {type === 'transfer' && <DriverCard countries={countries.driver} />}
+      </>
+    )
+
+  const booking = (
+    <>
+      <Card title="Booking">
+        <FieldRow>
+          <TextField name="supplier" label="Supplier" autoCapitalize="words" />
+          <TextField
+            {...LITERAL}
+            name="confirmationNo"
+            label="Confirmation number"
+            autoCapitalize="characters"
+            placeholder="To follow"
+          />
+        </FieldRow>
+        {type !== 'flight' && (
+          <AmountField
+            name="price"
+            label="Price"
+            hint={needsEnd(type) ? 'For the whole stay' : undefined}
+            choosesCurrency
+          />
+        )}
+        {type === 'flight' && !!saved?.address && <TextField name="address" label="Address" />}
+        <TextField name="notes" label="Notes" hint="Your client sees these." multiline />
+      </Card>
+      <ContactsCard contacts={values.contacts} countries={countries.contact} />
+    </>
+  )
+
+  return (
+    <>
+      {!saved && <ChoiceField name="type" label="Type" choices={TYPES} />}
+      <TwoColumns left={what} right={booking} />
+    </>
+  )
+}

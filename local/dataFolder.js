@@ -43,7 +43,11 @@ export function claimDataFolder(folder, url) {
      * @param {Record<string, string>} env
      */
     writeEnv(env) {
-      const lines = Object.entries(env).map(([name, value]) => `${name}='${value}'\n`)
+      const lines = Object.entries(env).map(([name, value]) => {
+        // The format has no escapes, only a choice of quotes.
+        const quote = value.includes("'") ? '`' : "'"
+        return `${name}=${quote}${value}${quote}\n`
+      })
       writeFileSync(envFile, lines.join(''), { mode: 0o600 })
     },
     release() {

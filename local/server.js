@@ -44,7 +44,7 @@ function allowOtherPorts({ method, headers }, response) {
 }
 
 /** @param {Outgoing} response */
-export function answerStarting(response) {
+function answerStarting(response) {
   response.writeHead(503, { 'Content-Type': 'text/plain', 'Retry-After': 1, Refresh: 1 }).end('Starting...')
 }
 
@@ -77,7 +77,7 @@ export async function listen(port) {
     const problem = { EADDRINUSE: 'is already in use', EACCES: 'is reserved' }[String(codeOf(error))]
     if (!problem) throw error
     throw new StartError(
-      `Port ${port} ${problem}. Choose another, for example: PORT=${port + 1100} npm start`,
+      `Port ${port} ${problem}. Choose another, for example: PORT=${port === 5300 ? 4300 : 5300} npm start`,
     )
   }
 

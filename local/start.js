@@ -1,38 +1,14 @@
-import { existsSync, readFileSync } from 'node:fs'
-import { resolve } from 'node:path'
-import { parseEnv } from 'node:util'
 import { StartError } from './errors.js'
+import { optionsFromEnv } from './options.js'
 
-const DEFAULT_PORT = 4300
 const SHUTDOWN_DEADLINE_MS = 5000
 
-const dotEnv = existsSync('.env') ? parseEnv(readFileSync('.env', 'utf8')) : {}
-/** @param {string} name */
-const setting = (name) => (process.env[name] ?? dotEnv[name])?.trim() || undefined
-
-function readPort() {
-  const text = setting('PORT') ?? `${DEFAULT_PORT}`
-  if (/^\d+$/.test(text) && Number(text) <= 65535) return Number(text)
-  throw new StartError(`PORT must be a number up to 65535, not "${text}".`)
-}
-
-/** @param {string} step */
-const onProgress = (step) => console.log(`  ${step}`)
-
 async function start() {
-  const port = readPort()
+  const options = optionsFromEnv()
+  // These take a moment to load, so the first line is printed before them.
   const { startStack } = await import('./stack.js')
   const { ensureWebBuild } = await import('../scripts/web/build.js')
-  return startStack({
-    port,
-    dataDir: resolve(setting('DATA_DIR') ?? '.data'),
-    databaseUrl: setting('DATABASE_URL'),
-    demo: true,
-    webDir: () => ensureWebBuild({ onProgress }),
-    settings: { sentryDsn: setting('SENTRY_DSN'), bugsnagApiKey: setting('BUGSNAG_API_KEY') },
-    providerEnv: Object.fromEntries(Object.keys(dotEnv).map((name) => [name, setting(name) ?? ''])),
-    onProgress,
-  })
+  return startStack({ ...options, webDir: () => ensureWebBuild(options) })
 }
 
 /** @param {string} url */

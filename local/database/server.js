@@ -2,6 +2,8 @@ import { createPostgresConnection } from '@supabase/lite/postgres'
 import { codeOf, messageOf, StartError } from '../errors.js'
 import { SEARCH_PATH, TIMESTAMPTZ, toIsoInstant } from './session.js'
 
+const LOCK_TIMEOUT = '55P03'
+
 /**
  * Lite has already encoded a JSON argument, and its serializer would do so a second time.
  * @param {number} oid
@@ -58,14 +60,12 @@ export async function openServer(url) {
   try {
     const [{ is_superuser }] = await driver`show is_superuser`
     if (is_superuser !== 'on') throw new Error("the user must be a superuser, to create Supabase's roles")
-    // Held for as long as this connection lives.
-    const holder = await driver.reserve()
-    const [{ locked }] = await holder`select pg_try_advisory_lock(hashtext('local stack')) as locked`
-    holder.release()
-    if (!locked) throw new Error('another stack is running on it')
+    // Held for as long as its connection lives. The wait is for a stack that is just stopping.
+    await driver`set local lock_timeout = '3s'; select pg_advisory_lock(hashtext('local stack'))`.simple()
   } catch (error) {
     await close()
-    const reason = messageOf(error) || codeOf(error)
+    const reason =
+      codeOf(error) === LOCK_TIMEOUT ? 'another stack is running on it' : messageOf(error) || codeOf(error)
     throw new StartError(
       `Cannot use the database at ${place}: ${reason}. Check DATABASE_URL, or unset it to use the embedded database.`,
     )

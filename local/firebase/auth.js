@@ -25,8 +25,10 @@ const UNAUTHENTICATED = JSON.stringify({
   error: { code: 401, message: 'Request had invalid authentication credentials.', status: 'UNAUTHENTICATED' },
 })
 
+const NOT_SAVED = JSON.stringify({ error: { code: 503, message: 'INTERNAL_ERROR : Could not save.' } })
+
 /**
- * Holds the whole reply back until `save` has finished, and drops it if that fails.
+ * Holds the whole reply back until `save` has finished, and replaces it with an error if that fails.
  * @param {Outgoing} response
  * @param {() => Promise<void>} save
  */
@@ -40,7 +42,10 @@ function replyAfter(response, save) {
       if (chunk) chunks.push(Buffer.from(chunk))
       save().then(
         () => end(Buffer.concat(chunks)),
-        () => response.destroy(),
+        () => {
+          response.writeHead(503, { 'Content-Length': NOT_SAVED.length })
+          end(NOT_SAVED)
+        },
       )
       return response
     },

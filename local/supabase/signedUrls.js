@@ -17,6 +17,7 @@ export function signedUrlRoutes(lite, jwtSecret) {
    * @param {string} url
    */
   async function sign(c, url) {
+    /** @type {{ expiresIn: number }} */
     const { expiresIn } = await c.req.json()
     const request = { url, method: 'POST', headers: new Headers({ 'Content-Type': 'application/json' }) }
     const reply = await lite.fetch(request, JSON.stringify({ expiresIn }), c.var.claims)

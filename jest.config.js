@@ -6,7 +6,7 @@ export default {
   roots: ['<rootDir>/src'],
   transform: { '\\.m?js$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|expo.*|@expo.*|@react-navigation|@shopify|standard-navigation)/)',
+    '/node_modules/(?!(.*react-native.*|@sentry|expo.*|@expo.*|@react-navigation|@shopify|standard-navigation)/)',
   ],
   testTimeout: 30_000,
 }

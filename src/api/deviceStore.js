@@ -3,6 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 const PREFIX = 'itinerary:'
 // Android cannot read back a row over 2 MB, so a long value is kept in parts.
 const PART_LENGTH = 500_000
+// Each part starts with one of these, so what a longer value left behind is never read.
+const MORE = '+'
+const LAST = '.'
 
 /** @param {string} text */
 function split(text) {
@@ -28,15 +31,23 @@ export async function readAll() {
   const rows = new Map(await AsyncStorage.multiGet(await rowsWhere(() => true)))
   return [...new Set([...rows.keys()].map(keyOfRow))].map((key) => {
     let text = ''
-    for (let index = 0, part; (part = rows.get(`${PREFIX}${key}#${index}`)); index++) text += part
+    for (let index = 0, more = true; more; index++) {
+      const part = rows.get(`${PREFIX}${key}#${index}`) ?? LAST
+      text += part.slice(1)
+      more = part[0] === MORE
+    }
     return [key, text]
   })
 }
 
 /** @param {string} key @param {string} text */
 export async function write(key, text) {
-  // The empty last part ends the value, in the same write, if an earlier one was longer.
-  await AsyncStorage.multiSet([...split(text), ''].map((part, index) => [`${PREFIX}${key}#${index}`, part]))
+  await AsyncStorage.multiSet(
+    split(text).map((part, index, parts) => [
+      `${PREFIX}${key}#${index}`,
+      (index < parts.length - 1 ? MORE : LAST) + part,
+    ]),
+  )
 }
 
 /** @param {(key: string) => boolean} unwanted */

@@ -11,8 +11,12 @@ const SAVED = ['trips', 'itinerary', 'clients']
 /** By query hash: whether its latest data reached the device. */
 const useSaves = create(() => /** @type {Record<string, boolean>} */ ({}))
 
-/** @param {QueryKey} key @returns {boolean | undefined} Undefined until the first write ends. */
-export const useIsSaved = (key) => useSaves((saves) => saves[hashKey(key)])
+/** @param {QueryKey[]} keys @returns {boolean | undefined} False if a write failed, undefined while one is awaited. */
+export const useAreSaved = (keys) =>
+  useSaves((saves) => {
+    const results = keys.map((key) => saves[hashKey(key)])
+    return results.includes(false) ? false : results.every(Boolean) || undefined
+  })
 
 /**
  * Fills the cache from the device's records, then keeps those in step with it.

@@ -1,6 +1,6 @@
 import { useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query'
 import * as api from '../api/trips'
-import { useIsSaved } from './savedQueries'
+import { useAreSaved } from './savedQueries'
 import { itineraryQuery, noteItinerary, tripsQuery } from './tripCache'
 
 /** @import { Itinerary, Trip } from '../utils/types.js' */
@@ -17,15 +17,18 @@ const loaded = (results) => results.flatMap(({ data }) => data ?? [])
 export const useItineraries = (trips) =>
   useQueries({ queries: trips.map(({ id }) => itineraryQuery(id)), combine: loaded })
 
-/** When this device last knew the itinerary to be current, and whether it holds a copy. @param {string} tripId */
-export function useFreshness(tripId) {
+/** When this device last knew all these itineraries to be current, and whether it holds them. @param {string[]} tripIds */
+export function useFreshness(tripIds) {
   const trips = useTrips()
-  const itinerary = useItinerary(tripId)
-  const listed = trips.data?.find(({ id }) => id === tripId)
-  const confirmed = listed && listed.revision === itinerary.data?.revision
+  const queries = tripIds.map(itineraryQuery)
+  const times = useQueries({ queries }).map(({ data, dataUpdatedAt }) => {
+    const confirmed =
+      !data || trips.data?.some(({ id, revision }) => id === data.id && revision === data.revision)
+    return Math.max(dataUpdatedAt, confirmed ? trips.dataUpdatedAt : 0)
+  })
   return {
-    updatedAt: Math.max(itinerary.dataUpdatedAt, confirmed ? trips.dataUpdatedAt : 0),
-    saved: useIsSaved(itineraryQuery(tripId).queryKey),
+    updatedAt: times.length ? Math.min(...times) : trips.dataUpdatedAt,
+    saved: useAreSaved([tripsQuery, ...queries].map(({ queryKey }) => queryKey)),
   }
 }
 

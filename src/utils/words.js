@@ -13,3 +13,7 @@ export const foldForSearch = (text) =>
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
+
+/** @param {number} hour From 0 to 23. */
+export const greeting = (hour) =>
+  `Good ${hour < 4 || hour >= 18 ? 'evening' : hour < 12 ? 'morning' : 'afternoon'}`

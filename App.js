@@ -1,0 +1,17 @@
+import { StatusBar } from 'expo-status-bar'
+import { ErrorBoundary } from 'react-error-boundary'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { reportError } from './src/api/crashReports'
+import Crashed from './src/pages/Crashed'
+import { Router } from './src/router'
+
+export default function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="auto" />
+      <ErrorBoundary FallbackComponent={Crashed} onError={(error) => reportError(error)}>
+        <Router />
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  )
+}

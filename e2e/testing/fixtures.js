@@ -1,0 +1,47 @@
+import { test as base } from '@playwright/test'
+import { startTestStack } from '../../local/testing/harness.js'
+import { signIn } from './app.js'
+import { DESK, PHONE } from './browser.js'
+import { newAdvisor } from './people.js'
+
+export { expect } from '@playwright/test'
+
+export const test = base.extend({
+  /** Merged over the app's settings, for a file that needs its own. */
+  appSettings: [{}, { scope: 'worker', option: true }],
+
+  stack: [
+    async ({ appSettings }, provide) => {
+      const stack = await startTestStack({ webDir: process.env.E2E_WEB_DIR, settings: appSettings })
+      await provide(stack)
+      await stack.stop()
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  advisor: async ({ stack }, provide) => provide(await newAdvisor(stack)),
+  client: async ({ advisor }, provide) => provide(await advisor.addClient()),
+
+  /**
+   * `device({ as, path, desk, ...contextOptions })` opens a browser of its own, signed in as `as`. Its
+   * clock is far from every trip's, and it has a service worker only with `serviceWorkers: 'allow'`.
+   */
+  device: async ({ browser, stack }, provide) => {
+    const contexts = []
+    await provide(async ({ as, path, desk, ...options } = {}) => {
+      const context = await browser.newContext({
+        baseURL: stack.url,
+        viewport: desk ? DESK : PHONE,
+        timezoneId: 'America/Anchorage',
+        locale: 'en-GB',
+        serviceWorkers: 'block',
+        ...options,
+      })
+      contexts.push(context)
+      const page = await context.newPage()
+      if (as) await signIn(page, as, path)
+      return page
+    })
+    await Promise.all(contexts.map((context) => context.close()))
+  },
+})

@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test'
+import { launchOptions } from './e2e/testing/browser.js'
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/testing/globalSetup.js',
+  outputDir: process.env.E2E_OUTPUT ?? 'test-results',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: '50%',
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: { launchOptions: launchOptions(), actionTimeout: 20_000 },
+})

@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="referrer" content="strict-origin" />
+    <meta name="theme-color" content="#F7F4EE" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#121412" media="(prefers-color-scheme: dark)" />
+    <title>Itinerary</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #f7f4ee;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #82622a;
+        outline-offset: -2px;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #121412;
+        }
+        :focus-visible {
+          outline-color: #d3b983;
+        }
+      }
+    </style>
+    <script id="settings" type="application/json"></script>
+  </head>
+  <body>
+    <noscript>Itinerary needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,60 @@
+import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { createRequire } from 'node:module'
+import { join } from 'node:path'
+import { gzipSync } from 'node:zlib'
+import { PAGE_REVISION } from './pages.js'
+
+const require = createRequire(import.meta.url)
+
+/** Copies the title font in, and returns the tags that load it. @param {string} folder */
+async function addFont(folder) {
+  await mkdir(join(folder, 'fonts'))
+  const ranges = Object.entries(require('@fontsource/newsreader/unicode.json'))
+  const faces = []
+  for (const [subset, range] of ranges) {
+    const file = `newsreader-${subset}-400-normal.woff2`
+    await copyFile(require.resolve(`@fontsource/newsreader/files/${file}`), join(folder, 'fonts', file))
+    faces.push(
+      `@font-face{font-family:Newsreader;font-display:swap;src:url(/fonts/${file});unicode-range:${range}}`,
+    )
+  }
+  const preload = '<link rel="preload" as="font" crossorigin href="/fonts/newsreader-latin-400-normal.woff2">'
+  return `${preload}<style>${faces.join('')}</style>`
+}
+
+/** Lets the app open with no network. Crash reporters stay out: they load only when they have a key. @param {string} folder */
+async function addServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build')
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*.{js,css,woff2,png,ico}'],
+    globIgnores: ['**/{sentry,bugsnag}-*.js'],
+    additionalManifestEntries: [{ url: 'index.html', revision: PAGE_REVISION }],
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^\/(demo|emulator|help|__|\.well-known|rest|functions|storage)(\/|\?|$)/],
+    swDest: join(folder, 'sw.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+    skipWaiting: true,
+    clientsClaim: true,
+  })
+}
+
+const REGISTER = `<script>addEventListener('load',()=>setTimeout(()=>navigator.serviceWorker?.register('/sw.js').catch(()=>{}),500))</script>`
+
+/** Turns Expo's export into the site that is served. @param {string} folder */
+export async function finishBuild(folder) {
+  await rm(join(folder, 'metadata.json'), { force: true })
+  const page = join(folder, 'index.html')
+  const head = (await addFont(folder)) + REGISTER
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${head}</head>`))
+  await addServiceWorker(folder)
+  for (const name of await readdir(join(folder, '_expo'), { recursive: true })) {
+    const file = join(folder, '_expo', name)
+    if (/\.(js|css)$/.test(name) && name.includes('-'))
+      await writeFile(`${file}.gz`, gzipSync(await readFile(file), { level: 9 }))
+  }
+}

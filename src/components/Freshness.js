@@ -1,0 +1,29 @@
+import Check from 'lucide-react-native/icons/check'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { View } from 'react-native'
+import { timeAgo } from '../utils/time.js'
+import { dotted } from '../utils/words.js'
+import { Icon } from './Icon'
+import { Text } from './Text'
+import { space } from './theme'
+
+/** How old what is on screen may be, and whether it will open with no signal.
+ * @param {{ online: boolean, saved: boolean | undefined, updatedAt: number, now: number }} props */
+export function Freshness({ online, saved, updatedAt, now }) {
+  const failed = saved === false
+  const tone = failed || !online ? 'warning' : 'muted'
+  const state = failed
+    ? 'Not saved: this device’s storage is full'
+    : !online
+      ? 'Offline'
+      : saved && 'Saved for offline'
+  return (
+    <View style={{ flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: space.sm - 2 }}>
+      <Icon icon={failed ? TriangleAlert : online ? Check : CloudOff} size={15} tone={tone} />
+      <Text variant="small" tone={tone} style={{ flexShrink: 1 }}>
+        {dotted(state, `Last updated ${timeAgo(updatedAt, now)}`)}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,41 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import Phone from 'lucide-react-native/icons/phone'
+import { View } from 'react-native'
+import { openOutside } from '../../api/links'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { Text } from '../../components/Text'
+import { space } from '../../components/theme'
+import { formatPhone } from '../../utils/phone.js'
+
+/** @param {{ driver: import('../../utils/types.js').Driver }} props */
+export function DriverCard({ driver: { name, phone, vehicle } }) {
+  return (
+    <Card title="Driver">
+      <View>
+        <Text variant="heading">{name}</Text>
+        <Text selectable figures>
+          {formatPhone(phone)}
+        </Text>
+        {vehicle && <Text variant="small">{vehicle}</Text>}
+      </View>
+      <View style={{ flexDirection: 'row', gap: space.sm }}>
+        <Button
+          label="Call"
+          aria-label={`Call ${name}`}
+          icon={Phone}
+          onPress={() => openOutside(`tel:${phone}`)}
+          style={{ flex: 1 }}
+        />
+        <Button
+          kind="secondary"
+          label="Text"
+          aria-label={`Text ${name}`}
+          icon={MessageCircle}
+          onPress={() => openOutside(`sms:${phone}`)}
+          style={{ flex: 1 }}
+        />
+      </View>
+    </Card>
+  )
+}

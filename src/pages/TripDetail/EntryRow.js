@@ -1,0 +1,86 @@
+import PlaneLanding from 'lucide-react-native/icons/plane-landing'
+import { memo } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { Chip } from '../../components/Chip'
+import { Icon } from '../../components/Icon'
+import { SEGMENT_ICONS } from '../../components/segmentIcons'
+import { Text } from '../../components/Text'
+import { makeStyles, radius, space } from '../../components/theme'
+import { Touchable } from '../../components/Touchable'
+import { SEGMENT_STATES } from '../../utils/segments.js'
+import { zoneLabel } from '../../utils/time.js'
+import { describeEntry } from '../../utils/timeline.js'
+import { dotted } from '../../utils/words.js'
+
+export const EntryRow = memo(
+  /**
+   * @param {{ entry: import('../../utils/timeline.js').Entry, dayTz: string | null, first: boolean, last: boolean,
+   *   tripCancelled: boolean, onOpen: (segmentId: string) => void }} props
+   */
+  function EntryRow({ entry, dayTz, first, last, tripCancelled, onOpen }) {
+    const styles = useStyles()
+    const { fontScale } = useWindowDimensions()
+    const { segment, kind, time, tz } = entry
+    const { title, summary } = describeEntry(entry)
+    const state = tripCancelled ? 'cancelled' : segment.state
+    const quiet = kind === 'stay' || state === 'cancelled'
+    const icon = kind === 'end' && segment.flight ? PlaneLanding : SEGMENT_ICONS[segment.type]
+    return (
+      <Touchable onPress={() => onOpen(segment.id)} style={styles.row}>
+        <Text
+          variant="strong"
+          tone={quiet ? 'muted' : 'text'}
+          figures
+          style={[styles.time, { width: 46 * fontScale }]}
+        >
+          {time}
+        </Text>
+        <View style={styles.rail}>
+          <View style={[styles.lineAbove, !first && styles.line]} />
+          <View style={styles.badge}>
+            <Icon icon={icon} size={17} tone={quiet ? 'muted' : 'accent'} />
+          </View>
+          <View style={[styles.lineBelow, !last && styles.line]} />
+        </View>
+        <View style={styles.words}>
+          <View style={styles.titleRow}>
+            <Text
+              variant={quiet ? 'body' : 'strong'}
+              tone={quiet ? 'muted' : 'text'}
+              style={[styles.title, state === 'cancelled' && styles.struck]}
+            >
+              {title}
+            </Text>
+            {(kind === 'start' || state !== 'booked') && <Chip {...SEGMENT_STATES[state]} />}
+          </View>
+          <Text variant="small" numberOfLines={2}>
+            {dotted(time && tz !== dayTz && `${zoneLabel(tz)} time`, summary)}
+          </Text>
+        </View>
+      </Touchable>
+    )
+  },
+)
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', gap: 10 },
+  time: { paddingTop: 16, fontSize: 14 },
+  rail: { alignItems: 'center' },
+  lineAbove: { width: 1, height: 10 },
+  lineBelow: { width: 1, flex: 1, minHeight: 10 },
+  line: { backgroundColor: colors.hairline },
+  badge: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
+  words: { flex: 1, paddingVertical: space.sm, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  title: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+}))

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list'
+import { useCallback, useMemo, useRef, useState } from 'react'
+import { Column } from '../../components/Screen'
+import { space } from '../../components/theme'
+import { buildTimeline, findToday } from '../../utils/timeline.js'
+import { DayHeading } from './DayHeading'
+import { DayStrip } from './DayStrip'
+import { EntryRow } from './EntryRow'
+
+/** @import { Day, Entry } from '../../utils/timeline.js' */
+
+/** @typedef {{ key: string, dayIndex: number, day: Day, entry?: Entry }} Line A day's heading, or one of its entries. */
+
+/** @param {Day[]} days */
+function linesOf(days) {
+  /** @type {Line[]} */
+  const lines = []
+  const headings = days.map((day, dayIndex) => {
+    const heading = lines.push({ key: `${dayIndex} ${day.date}`, dayIndex, day }) - 1
+    for (const entry of day.entries) {
+      lines.push({ key: `${entry.segment.id} ${entry.kind} ${entry.date}`, dayIndex, day, entry })
+    }
+    return heading
+  })
+  return { lines, headings }
+}
+
+/** @param {Line} line */
+const keyOf = (line) => line.key
+/** @param {Line} line */
+const typeOf = (line) => line.entry?.kind ?? 'day'
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 30 }
+const LIST_PADDING = { paddingBottom: space.xl }
+
+/**
+ * @param {{ trip: import('../../utils/types.js').Itinerary, now: number, onOpen: (segmentId: string) => void,
+ *   onAdd?: (date: string) => void }} props
+ */
+export function Timeline({ trip, now, onOpen, onAdd }) {
+  const days = useMemo(() => buildTimeline(trip), [trip])
+  const { lines, headings } = useMemo(() => linesOf(days), [days])
+  const today = useMemo(() => findToday(days, now, trip.destinationTz), [days, now, trip.destinationTz])
+  const todayIndex = today.isToday ? today.index : -1
+  const [openingLine] = useState(headings[today.index])
+  const [selected, setSelected] = useState(today.index)
+  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Line> | null} */ (null))
+  // The last days cannot scroll to the top, so a chosen day stays chosen for as long as it is in view.
+  const chosen = useRef(/** @type {number | null} */ (today.index))
+
+  const goToDay = useCallback(
+    (/** @type {number} */ dayIndex) => {
+      chosen.current = dayIndex
+      setSelected(dayIndex)
+      list.current?.scrollToIndex({ index: headings[dayIndex], animated: false })
+    },
+    [headings],
+  )
+
+  const followScroll = useCallback((/** @type {{ viewableItems: { item: Line }[] }} */ { viewableItems }) => {
+    if (!viewableItems.length) return
+    const inView = viewableItems.some(({ item }) => !item.entry && item.dayIndex === chosen.current)
+    if (!inView) chosen.current = null
+    setSelected(chosen.current ?? viewableItems[0].item.dayIndex)
+  }, [])
+
+  const renderLine = useCallback(
+    (/** @type {{ item: Line }} */ { item: { day, dayIndex, entry } }) => (
+      <Column>
+        {entry ? (
+          <EntryRow
+            entry={entry}
+            dayTz={day.tz}
+            first={entry === day.entries[0]}
+            last={entry === day.entries[day.entries.length - 1]}
+            tripCancelled={trip.status === 'cancelled'}
+            onOpen={onOpen}
+          />
+        ) : (
+          <DayHeading day={day} trip={trip} isToday={dayIndex === todayIndex} onAdd={onAdd} />
+        )}
+      </Column>
+    ),
+    [onAdd, onOpen, todayIndex, trip],
+  )
+
+  return (
+    <>
+      <DayStrip
+        days={days}
+        selected={Math.min(selected, days.length - 1)}
+        today={todayIndex}
+        onSelect={goToDay}
+      />
+      <FlashList
+        ref={list}
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        initialScrollIndex={openingLine || undefined}
+        onViewableItemsChanged={followScroll}
+        viewabilityConfig={VIEWABILITY}
+        contentContainerStyle={LIST_PADDING}
+      />
+    </>
+  )
+}

@@ -1,0 +1,76 @@
+import Luggage from 'lucide-react-native/icons/luggage'
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import { EmptyState } from '../../components/EmptyState'
+import { Freshness } from '../../components/Freshness'
+import { QueryState } from '../../components/QueryState'
+import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { space, useWide } from '../../components/theme'
+import { useNow } from '../../stores/clock'
+import { useOnline } from '../../stores/connection'
+import { useFreshness, useItineraries, useTrips } from '../../stores/trips'
+import { nextUp } from '../../utils/nextUp.js'
+import { splitTrips, tripStanding, tripSummary } from '../../utils/trips.js'
+import { greeting } from '../../utils/words.js'
+import { NextUpCard } from './NextUpCard'
+import { TripCard } from './TripCard'
+
+/** @param {import('../routes').TabProps} props */
+export default function Trips({ navigation }) {
+  const trips = useTrips()
+  const now = useNow()
+  const wide = useWide()
+  const online = useOnline()
+  const { upcoming, past } = useMemo(() => splitTrips(trips.data ?? []), [trips.data])
+  const itineraries = useItineraries(upcoming)
+  const freshness = useFreshness(upcoming.map(({ id }) => id))
+  const next = useMemo(() => nextUp(itineraries, now), [itineraries, now])
+
+  /** @param {import('../../utils/types.js').Trip[]} list @param {(index: number) => number} coverHeight */
+  const cards = (list, coverHeight) => (
+    <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm }}>
+      {list.map((trip, index) => (
+        <View key={trip.id} style={{ width: wide ? '50%' : '100%', padding: space.sm }}>
+          <TripCard
+            trip={trip}
+            standing={tripStanding(
+              trip,
+              now,
+              itineraries.find(({ id }) => id === trip.id)?.segments[0]?.localTz,
+            )}
+            summary={tripSummary(trip, now)}
+            coverHeight={coverHeight(index)}
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+          />
+        </View>
+      ))}
+    </View>
+  )
+
+  return (
+    <Screen eyebrow={greeting(new Date(now).getHours())} title="Trips" width="wide">
+      {!trips.data && <QueryState query={trips} />}
+      {trips.data?.length === 0 && (
+        <EmptyState icon={Luggage} message="No trips yet — your advisor will add them here." />
+      )}
+      {next && (
+        <NextUpCard
+          segment={next}
+          now={now}
+          onPress={() => navigation.navigate('SegmentDetail', { tripId: next.tripId, segmentId: next.id })}
+        />
+      )}
+      {upcoming.length > 0 && cards(upcoming, (index) => (wide ? 180 : index ? 92 : 132))}
+      {past.length > 0 && (
+        <>
+          <Text variant="eyebrow" level={2}>
+            Past trips
+          </Text>
+          {cards(past, () => 64)}
+        </>
+      )}
+      {!!trips.data?.length && <Freshness online={online} now={now} {...freshness} />}
+    </Screen>
+  )
+}

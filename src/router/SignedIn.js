@@ -1,0 +1,86 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import { useTheme, useWide } from '../components/theme'
+import { linkingFor } from './linking'
+import { pagesFor } from './pages'
+import { TabBar } from './TabBar'
+import { WhenFirstFocused } from './WhenFirstFocused'
+
+const Stack = createStackNavigator()
+const Tabs = createBottomTabNavigator()
+
+// Without `flex`, a browser would scroll the whole document and not the page's own list.
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } }
+
+/** @type {import('@react-navigation/native').DocumentTitleOptions} */
+const DOCUMENT_TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · Itinerary` : 'Itinerary'),
+}
+
+/** @param {{ role: import('./pages').Role }} props */
+export function SignedIn({ role }) {
+  const { colors, dark } = useTheme()
+  const wide = useWide()
+  const navigation = /** @type {typeof useNavigationContainerRef<import('../pages/routes').Routes>} */ (
+    useNavigationContainerRef
+  )()
+  const pages = useMemo(() => pagesFor(role), [role])
+  const linking = useMemo(() => linkingFor(pages), [pages])
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme
+    return { ...base, colors: { ...base.colors, background: colors.background } }
+  }, [colors, dark])
+
+  /** @param {keyof import('../pages/routes').TabRoutes} screen */
+  const openTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true })
+
+  return (
+    <NavigationContainer ref={navigation} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ children }) => <WhenFirstFocused>{children}</WhenFirstFocused>}
+        layout={({ state, children }) => {
+          const tabs = state.routes[0].state
+          const current = tabs?.routes[tabs.index ?? 0].name
+          return (
+            <View style={{ flex: 1, flexDirection: 'row' }}>
+              {wide && (
+                <TabBar rail tabs={pages.tabs} current={current ?? pages.tabs[0].name} onSelect={openTab} />
+              )}
+              <View style={{ flex: 1 }}>{children}</View>
+            </View>
+          )
+        }}
+      >
+        <Stack.Screen name="Tabs">
+          {() => (
+            <Tabs.Navigator
+              backBehavior="history"
+              screenOptions={{ headerShown: false }}
+              tabBar={({ state }) =>
+                !wide && (
+                  <TabBar tabs={pages.tabs} current={state.routes[state.index].name} onSelect={openTab} />
+                )
+              }
+            >
+              {pages.tabs.map(({ name, title, component }) => (
+                <Tabs.Screen key={name} name={name} component={component} options={{ title }} />
+              ))}
+            </Tabs.Navigator>
+          )}
+        </Stack.Screen>
+        {pages.stack.map(({ name, title, component }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,90 @@
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { settings } from '../api/settings'
+import { Chip } from '../components/Chip'
+import { Icon } from '../components/Icon'
+import { Text } from '../components/Text'
+import { makeStyles, radius, space, tint, TOUCH } from '../components/theme'
+import { Touchable } from '../components/Touchable'
+
+/** @import { Tab } from './pages' */
+
+/** Along the bottom on a phone, and a `rail` down the side at a desk.
+ * @param {{ tabs: Tab[], current: string, rail?: boolean, onSelect: (name: Tab['name']) => void }} props */
+export function TabBar({ tabs, current, rail, onSelect }) {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={
+        rail
+          ? [styles.rail, { paddingTop: insets.top + space.xl }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {rail && (
+        <View style={styles.brand}>
+          <Text variant="heading">Itinerary</Text>
+          {settings.demo && <Chip label="Demo" tone="accent" />}
+        </View>
+      )}
+      <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
+        {tabs.map(({ name, title, icon }) => {
+          const selected = name === current
+          const tone = selected ? 'primary' : 'muted'
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onSelect(name)}
+              style={rail ? [styles.railTab, selected && styles.railSelected] : styles.barTab}
+            >
+              <Icon icon={icon} size={22} tone={tone} />
+              <Text
+                variant={rail ? 'body' : 'caption'}
+                tone={tone}
+                maxFontSizeMultiplier={1.4}
+                style={{ fontWeight: selected ? '600' : '400' }}
+              >
+                {title}
+              </Text>
+            </Touchable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
+  barTabs: { flexDirection: 'row' },
+  barTab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
+  rail: {
+    width: 220,
+    paddingHorizontal: space.md,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.page,
+  },
+  railTabs: { gap: space.xs },
+  railTab: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+  },
+  railSelected: { backgroundColor: tint(colors.primary) },
+}))

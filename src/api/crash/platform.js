@@ -19,6 +19,7 @@ export async function startSentry(dsn) {
       Sentry.nativeReleaseIntegration(),
       Sentry.deviceContextIntegration(),
       Sentry.createReactNativeRewriteFrames(),
+      Sentry.debugMetaIntegration(),
     ],
   })
   return (error, severity) => {

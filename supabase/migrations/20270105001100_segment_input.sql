@@ -7,7 +7,6 @@ declare
   most constant int := private.limit_for('contactsPerSegment');
   contacts jsonb := '[]';
   contact json;
-  field text;
 begin
   if coalesce(json_typeof(input), 'null') = 'null' then
     return contacts;
@@ -17,11 +16,10 @@ begin
     perform private.refuse(400, format('A booking can have at most %s contacts.', most), 'contacts');
   end if;
   for contact in select json_array_elements(input) loop
-    field := format('contacts[%s].', jsonb_array_length(contacts));
     contacts := contacts || jsonb_build_object(
-      'name', private.read_required_text(contact ->> 'name', field || 'name', 'the contact’s name'),
+      'name', private.read_required_text(contact ->> 'name', 'contacts', 'the contact’s name'),
       'phone', private.required(
-        private.read_phone(contact ->> 'phone', field || 'phone'), field || 'phone', 'the contact’s phone number'));
+        private.read_phone(contact ->> 'phone', 'contacts'), 'contacts', 'the contact’s phone number'));
   end loop;
   return contacts;
 end $$;
@@ -78,8 +76,8 @@ begin
     private.read_instant(input ->> 'start_at', segment.local_tz, 'startAt'), 'startAt', 'the start date and time');
   segment.end_at := private.read_instant(input ->> 'end_at', coalesce(segment.end_tz, segment.local_tz), 'endAt');
 
-  if segment.end_at < segment.start_at then
-    perform private.refuse(400, 'The end cannot be before the start.', 'endAt');
+  if segment.end_at <= segment.start_at then
+    perform private.refuse(400, 'The end must be after the start.', 'endAt');
   elsif segment.end_at is null and segment.type in ('hotel', 'cruise') then
     perform private.refuse(400, format('A %s needs an end date and time.', segment.type), 'endAt');
   elsif segment.end_at is null then

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict'
+import { execFileSync } from 'node:child_process'
+import { readdirSync, readFileSync } from 'node:fs'
+import { test } from 'node:test'
+import { fileURLToPath } from 'node:url'
+import { openDatabase } from '../../local/database/index.js'
+import { installPlatform } from '../../local/database/migrate.js'
+import { throwAwayDatabase } from '../../local/testing/harness.js'
+import { flight, transfer, tripInput } from './fixtures.js'
+
+const path = (relative) => new URL(relative, import.meta.url)
+const migrations = readdirSync(path('../migrations'))
+  .sort()
+  .map((file) => readFileSync(path(`../migrations/${file}`), 'utf8'))
+
+test('the migrations apply, and a trip saves, under an owner that is no superuser', async (t) => {
+  const { databaseUrl, drop } = await throwAwayDatabase()
+  const db = await openDatabase({ databaseUrl })
+  t.after(() => db.close().then(drop))
+  await installPlatform(db)
+
+  // Roles belong to the whole server, so this one is rolled back with everything else.
+  const undo = new Error('undo')
+  const deployment = db.transaction(async (sql) => {
+    const [{ name }] = await sql('select current_database() as name')
+    await sql(`
+      create role deployer;
+      grant create on database ${name} to deployer;
+      alter schema public owner to deployer;
+      alter publication supabase_realtime owner to deployer;
+      grant usage on schema auth, cron to deployer;
+      grant all on all tables in schema cron to deployer;
+      grant execute on all functions in schema cron to deployer;
+      set local role deployer`)
+    for (const migration of migrations) await sql(migration)
+    await sql(`
+      select public.set_firebase_project('p');
+      insert into public.users (id, role, name, email, advisor_id)
+      values ('a', 'advisor', 'A', 'a@example.com', null), ('c', 'client', 'C', 'c@example.com', 'a');
+      select private.complete_trips();
+      set local request.jwt.claims = '{"sub": "a", "aud": "p", "iss": "https://securetoken.google.com/p"}';
+      set local role authenticated`)
+
+    const trip = tripInput({ id: 'c' })
+    await sql('select public.save_trip($1)', [JSON.stringify(trip)])
+    const [{ saved }] = await sql('select public.save_segments($1, $2) as saved', [
+      trip.id,
+      JSON.stringify([flight(), transfer()]),
+    ])
+    assert.deepEqual([saved.trip.status, saved.segments.length], ['active', 2])
+    throw undo
+  })
+  await deployment.catch((error) => assert.ifError(error === undo ? null : error))
+})
+
+test('a migration holds what the airports script prints', () => {
+  const printed = execFileSync(process.execPath, [fileURLToPath(path('../../scripts/airports.js'))], {
+    encoding: 'utf8',
+    maxBuffer: 1e7,
+  })
+  assert.ok(migrations.includes(printed), 'Save its output as a new migration.')
+})
+
+test('the function’s import map names the versions that the tests run', () => {
+  const { dependencies } = JSON.parse(readFileSync(path('../../package.json')))
+  const { imports } = JSON.parse(readFileSync(path('../functions/api/deno.json')))
+  for (const [name, target] of Object.entries(imports))
+    assert.equal(target, `npm:${name}@${dependencies[name]}`)
+})

@@ -5,7 +5,8 @@ import { fileURLToPath } from 'node:url'
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
 export const EXPO_CLI = join(ROOT, 'node_modules/expo/bin/cli')
-export const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' }
+// Expo would otherwise rewrite tsconfig.json when it starts.
+export const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' }
 
 const PREBUILD_INPUTS = [
   'package.json',

@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test'
 import { launchOptions } from './e2e/testing/browser.js'
 
+// supabase-js needs a global WebSocket, which Node 20 has only behind this flag. Workers inherit it.
+process.env.NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --experimental-websocket`
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/testing/globalSetup.js',

@@ -6,7 +6,7 @@ import { addDays, localDate, toInstant } from '../../src/utils/time.js'
 
 export const PASSWORD = DEMO_PASSWORD
 
-const newAddress = (name) => `${name.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 8)}@example.com`
+const newAddress = () => `person.${randomUUID().slice(0, 8)}@example.com`
 
 /** The date this many days from today in a zone. */
 export const inDays = (days, tz = 'Asia/Tokyo') => addDays(localDate(Date.now(), tz), days)
@@ -51,13 +51,13 @@ async function acting(stack, person) {
 
 /** A new advisor, so that tests share a stack and no data. */
 export async function newAdvisor(stack, name = 'Isabel Marchetti') {
-  const details = { name, email: newAddress(name), phone: '+442079460123', password: PASSWORD }
+  const details = { name, email: newAddress(), phone: '+442079460123', password: PASSWORD }
   const advisor = await acting(stack, await createAdvisor(stack, details))
   return {
     ...advisor,
 
     async addClient(clientName = 'Clara Whitmore') {
-      const client = { name: clientName, email: newAddress(clientName), password: PASSWORD }
+      const client = { name: clientName, email: newAddress(), password: PASSWORD }
       return acting(stack, await createClient(stack, advisor.id, client))
     },
 

@@ -69,7 +69,7 @@ export const TripCover = memo(
             </LinearGradient>
           </Defs>
           <Rect width="400" height="150" fill={`url(#${sky})`} />
-          <Circle cx={80 + next() * 240} cy={58 + next() * 12} r="27" fill="#FBF4EC" opacity="0.85" />
+          <Circle cx={80 + next() * 240} cy={68 + next() * 8} r="24" fill="#FBF4EC" opacity="0.85" />
           {hills.map((path, depth) => (
             <Path key={path} d={path} fill={scene.land} opacity={[0.25, 0.45, 1][depth]} />
           ))}

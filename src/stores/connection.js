@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-/** Offline when the device says so, or when the last catch-up could not reach the server. */
-export const useConnection = create(() => ({ online: true }))
+/** `connected` is what the device says, and `reachable` is how the last catch-up went. */
+export const useConnection = create(() => ({ connected: true, reachable: true }))
 
-export const useOnline = () => useConnection((state) => state.online)
+export const useOnline = () => useConnection(({ connected, reachable }) => connected && reachable)

@@ -27,7 +27,7 @@ export function startSync(client, user, refreshAccount) {
   async function refreshTrips() {
     const trips = await client.fetchQuery({ ...tripsQuery, staleTime: 0 })
     if (stopped) return
-    useConnection.setState({ online: true })
+    useConnection.setState({ reachable: true })
     dropOldItineraries(client, user, trips)
     await Promise.all(trips.map((trip) => refreshItinerary(client, user, trip)))
   }
@@ -40,7 +40,7 @@ export function startSync(client, user, refreshAccount) {
 
   /** @param {unknown} error */
   function failed(error) {
-    if (!stopped && kindOf(error) === 'offline') useConnection.setState({ online: false })
+    if (!stopped && kindOf(error) === 'offline') useConnection.setState({ reachable: false })
     schedule(RETRY_AFTER)
   }
 
@@ -62,7 +62,10 @@ export function startSync(client, user, refreshAccount) {
   }
 
   const stops = [
-    watchConnection((connected) => (connected ? catchUp() : useConnection.setState({ online: false }))),
+    watchConnection((connected) => {
+      useConnection.setState({ connected })
+      if (connected) catchUp()
+    }),
     watchForeground(catchUp),
     watchRows({
       table: 'trips',

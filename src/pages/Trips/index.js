@@ -67,7 +67,7 @@ export default function Trips({ navigation }) {
           <Text variant="eyebrow" level={2}>
             Past trips
           </Text>
-          {cards(past, () => 64)}
+          {cards(past, () => (wide ? 120 : 80))}
         </>
       )}
       {!!trips.data?.length && <Freshness online={online} now={now} {...freshness} />}

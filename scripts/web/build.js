@@ -1,7 +1,15 @@
 import { execFile } from 'node:child_process'
 import { createHash } from 'node:crypto'
-import { existsSync } from 'node:fs'
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat } from 'node:fs/promises'
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+} from 'node:fs'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
@@ -21,10 +29,10 @@ const SOURCE_FILES = [
 // A running stack may still be serving an earlier build.
 const KEEP_FOR = 24 * 60 * 60 * 1000
 
-async function sourceFingerprint() {
+function sourceFingerprint() {
   const files = [...SOURCE_FILES]
   for (const folder of SOURCE_FOLDERS) {
-    const names = await readdir(join(ROOT, folder), { recursive: true })
+    const names = readdirSync(join(ROOT, folder), { recursive: true })
     files.push(
       ...names
         .filter((name) => /\.\w+$/.test(name) && !/\.test\.js$|testing/.test(name))
@@ -32,7 +40,7 @@ async function sourceFingerprint() {
     )
   }
   const hash = createHash('sha256')
-  for (const file of files.sort()) hash.update(file).update(await readFile(join(ROOT, file)))
+  for (const file of files.sort()) hash.update(file).update(readFileSync(join(ROOT, file)))
   return hash.digest('hex').slice(0, 12)
 }
 
@@ -55,11 +63,10 @@ const exportApp = (folder) =>
     },
   )
 
-async function removeOldBuilds() {
-  for (const name of await readdir(BUILDS)) {
+function removeOldBuilds() {
+  for (const name of readdirSync(BUILDS)) {
     const folder = join(BUILDS, name)
-    if (Date.now() - (await stat(folder)).mtimeMs > KEEP_FOR)
-      await rm(folder, { recursive: true, force: true })
+    if (Date.now() - statSync(folder).mtimeMs > KEEP_FOR) rmSync(folder, { recursive: true, force: true })
   }
 }
 
@@ -69,19 +76,22 @@ async function removeOldBuilds() {
  * @returns {Promise<string>} The build's folder.
  */
 export async function ensureWebBuild({ onProgress } = {}) {
-  const webDir = join(BUILDS, await sourceFingerprint())
+  const webDir = join(BUILDS, sourceFingerprint())
   if (existsSync(webDir)) return webDir
   onProgress?.('Building the app, which takes a minute or two the first time')
-  await mkdir(BUILDS, { recursive: true })
-  await removeOldBuilds()
-  const draft = await mkdtemp(join(BUILDS, 'unfinished-'))
+  mkdirSync(BUILDS, { recursive: true })
+  removeOldBuilds()
+  const draft = mkdtempSync(join(BUILDS, 'unfinished-'))
   try {
-    await exportApp(draft)
+    // Started before any await, so that it runs beside whatever else the caller is starting.
+    const exporting = exportApp(draft)
+    process.once('exit', () => exporting.child.kill())
+    await exporting
     await finishBuild(draft)
     // Another process may have finished the same build first.
-    if (!existsSync(webDir)) await rename(draft, webDir)
+    if (!existsSync(webDir)) renameSync(draft, webDir)
   } finally {
-    await rm(draft, { recursive: true, force: true })
+    rmSync(draft, { recursive: true, force: true })
   }
   return webDir
 }

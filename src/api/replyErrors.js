@@ -20,5 +20,5 @@ export function replyError(status, { message, hint, code } = {}) {
     if (status === 400) return new AppError('invalid', message, details)
     if (REFUSED.includes(status)) return new AppError('refused', message, details)
   }
-  return new Error(`The server answered ${status} ${code ?? ''}`)
+  return Object.assign(new Error(`The server answered ${status}`), { status, code })
 }

@@ -109,7 +109,7 @@ begin
     perform private.refuse(
       400, format('“%s” is not a date and time with an offset from UTC.', left(input, 40)), field);
   end if;
-  perform private.check_year((instant at time zone tz)::date, field);
+  perform private.check_year(private.local_time(instant, tz)::date, field);
   return instant;
 end $$;
 

@@ -1,6 +1,3 @@
--- The zones that the app can show. The next migration fills both tables.
-create table private.time_zones (name text primary key);
-
 -- Lower-case words without accents, each after a space, so that "% word%" matches the start of any word.
 create function private.search_words(input text) returns text
 language sql immutable set search_path = '' as $$
@@ -57,15 +54,6 @@ begin
     perform private.refuse(400, format('“%s” is not an airport code that we know.', left(input, 40)), field);
   end if;
   return airport;
-end $$;
-
-create function private.read_zone(input text, field text) returns text
-language plpgsql set search_path = '' as $$
-begin
-  if input is not null and not exists (select from private.time_zones where name = input) then
-    perform private.refuse(400, format('“%s” is not a time zone.', left(input, 40)), field);
-  end if;
-  return input;
 end $$;
 
 grant select on public.airports to authenticated, service_role;

@@ -24,12 +24,6 @@ language sql set search_path = '' as $$
   where trip.shared
 $$;
 
--- "Sat 27 Mar at 19:00", on the clocks of the place.
-create function private.wall_time(instant timestamptz, tz text) returns text
-language sql stable set search_path = '' as $$
-  select to_char(instant at time zone tz, 'Dy FMDD Mon "at" HH24:MI')
-$$;
-
 -- Null when the times are as they were.
 create function private.describe_time_change(before public.segments, after public.segments) returns text
 language plpgsql stable set search_path = '' as $$

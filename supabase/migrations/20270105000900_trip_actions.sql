@@ -33,7 +33,7 @@ end $$;
 
 create function private.is_over(trip public.trips) returns boolean
 language sql stable set search_path = '' as $$
-  select trip.end_date < (now() at time zone trip.destination_tz)::date
+  select trip.end_date < private.local_time(now(), trip.destination_tz)::date
     and not exists (
       select from public.segments s
       where s.trip_id = trip.id and s.state = 'booked' and coalesce(s.end_at, s.start_at) > now())

@@ -43,7 +43,7 @@ begin
     'flight.arrivesAt', 'the arrival time');
   if flight.arrives_at <= flight.departs_at then
     perform private.refuse(400, 'The flight must arrive after it departs.', 'flight.arrivesAt');
-  elsif flight.date <> (flight.departs_at at time zone origin_tz)::date then
+  elsif flight.date <> private.local_time(flight.departs_at, origin_tz)::date then
     perform private.refuse(
       400, format('The date must be the day of departure at %s, which is %s.',
         flight.origin, private.wall_time(flight.departs_at, origin_tz)),

@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { CURRENCIES } from '../../src/utils/currencies.js'
 import { LIMITS } from '../../src/utils/limits.js'
 import { ACCEPTED, REFUSED, REFUSED_ON_THE_WIRE } from '../../src/utils/testing/refusedInput.js'
-import { FIRST_YEAR, LAST_YEAR, zoneNames } from '../../src/utils/time.js'
+import { FIRST_YEAR, LAST_YEAR, wallTime, zoneNames } from '../../src/utils/time.js'
 import { callServer, flight, newTrip, ok, refused, tour, transfer, withAgency } from './fixtures.js'
 
 const agency = withAgency()
@@ -101,6 +101,20 @@ test('the limits, currencies and zones are the app’s', async () => {
   )
   const zones = await sql('select name from private.time_zones')
   assert.deepEqual(zones.map(({ name }) => name).sort(), zoneNames().sort())
+})
+
+test('the database reads the clocks of every zone as the app does', async () => {
+  const instants = fc.integer({ min: Date.UTC(FIRST_YEAR, 0), max: Date.UTC(LAST_YEAR + 1, 0) })
+  const query = `select name, to_char(private.local_time($1::text::timestamptz, name), 'YYYY-MM-DD HH24:MI') as wall
+    from private.time_zones`
+  const agrees = fc.asyncProperty(instants, async (ms) => {
+    for (const { name, wall } of await agency.stack.sql(query, [new Date(ms).toISOString()])) {
+      const { date, time } = wallTime(ms, name)
+      assert.equal(wall, `${date} ${time}`, name)
+    }
+  })
+  const clocksChange = Date.parse('2027-03-28T01:00Z')
+  await fc.assert(agrees, { seed: 1, numRuns: 40, examples: [[clocksChange - 1], [clocksChange]] })
 })
 
 test('any amount comes back exactly, with its currency’s places', async () => {

@@ -53,13 +53,13 @@ test('the migrations apply, and a trip saves, under an owner that is no superuse
   await deployment.catch((error) => assert.ifError(error === undo ? null : error))
 })
 
-test('a migration holds what the airports script prints', () => {
-  const printed = execFileSync(process.execPath, [fileURLToPath(path('../../scripts/airports.js'))], {
-    encoding: 'utf8',
-    maxBuffer: 1e7,
+for (const script of ['scripts/airports.js', 'scripts/timeZones.js']) {
+  test(`a migration holds what ${script} prints`, () => {
+    const options = { encoding: 'utf8', maxBuffer: 1e7 }
+    const printed = execFileSync(process.execPath, [fileURLToPath(path(`../../${script}`))], options)
+    assert.ok(migrations.includes(printed), 'Save its output as a new migration.')
   })
-  assert.ok(migrations.includes(printed), 'Save its output as a new migration.')
-})
+}
 
 test('the function’s import map names the versions that the tests run', () => {
   const { dependencies } = JSON.parse(readFileSync(path('../../package.json')))

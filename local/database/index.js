@@ -20,8 +20,7 @@ const sqlOn =
   (session) =>
   async (text, params = []) => {
     const { rows } = await session.getExecutor().executeQuery(CompiledQuery.raw(text, params))
-    const last = rows.at(-1)
-    return Array.isArray(last) ? [...last] : rows
+    return rows
   }
 
 /** @param {{ dataDir?: string, databaseUrl?: string }} where */

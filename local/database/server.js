@@ -1,7 +1,9 @@
 import { createPostgresConnection } from '@supabase/lite/postgres'
 import { codeOf, messageOf, StartError } from '../errors.js'
+import { createPool } from './pool.js'
 import { SEARCH_PATH, TIMESTAMPTZ, toIsoInstant } from './session.js'
 
+const POOL_SIZE = 10
 const LOCK_TIMEOUT = '55P03'
 
 /**
@@ -27,6 +29,24 @@ const types = {
 }
 
 /**
+ * @param {string} url
+ * @param {() => void} [onclose]
+ */
+const connect = (url, onclose) =>
+  createPostgresConnection({
+    url,
+    postgresOptions: {
+      types,
+      max: 1,
+      connect_timeout: 10,
+      max_lifetime: null,
+      connection: { search_path: SEARCH_PATH },
+      onnotice() {},
+      onclose,
+    },
+  })
+
+/**
  * Where the database is, without the password.
  * @param {string} url
  */
@@ -44,18 +64,31 @@ function placeOf(url) {
  */
 export async function openServer(url) {
   const place = placeOf(url)
-  const connection = createPostgresConnection({
-    url,
-    postgresOptions: {
-      types,
-      connect_timeout: 10,
-      max_lifetime: null,
-      onnotice() {},
-      connection: { search_path: SEARCH_PATH },
-    },
-  })
+  const connection = connect(url)
   const { driver } = connection
-  const close = () => driver.end({ timeout: 2 })
+  const clients = new Set([driver])
+  let closed = false
+
+  connection.kysely = createPool(POOL_SIZE, () => {
+    const client = connect(url, () => clients.delete(client)).driver
+    clients.add(client)
+    const isLost = () => closed || !clients.has(client)
+    return {
+      isLost,
+      async query(text, params) {
+        // postgres.js would reconnect, and run the rest of a transaction outside it.
+        if (isLost()) throw new Error('The connection to the database was lost.')
+        const results = await client.unsafe(text, /** @type {never[]} */ (params))
+        const last = Array.isArray(results[0]) ? /** @type {typeof results} */ (results.at(-1)) : results
+        return { rows: [...last], count: last.count ?? 0 }
+      },
+    }
+  })
+
+  async function close() {
+    closed = true
+    await Promise.all([...clients].map((client) => client.end({ timeout: 2 })))
+  }
 
   try {
     const [{ is_superuser }] = await driver`show is_superuser`

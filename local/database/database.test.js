@@ -69,3 +69,11 @@ test('each migration runs once, in order, and one that fails leaves nothing', as
   await migrate(db, folder)
   assert.deepEqual(await steps(), [2, 3])
 })
+
+test('connections that the server drops are replaced', { skip: !process.env.TEST_DATABASE_URL }, async () => {
+  const many = (work) => Promise.allSettled(Array.from({ length: 30 }, () => db.transaction(work)))
+  const dropped = await many((sql) => sql('select pg_terminate_backend(pg_backend_pid())'))
+  assert.ok(dropped.every(({ status }) => status === 'rejected'))
+  const later = await many((sql) => sql('select 1'))
+  assert.ok(later.every(({ status }) => status === 'fulfilled'))
+})

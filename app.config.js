@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs'
 // ios/ and android/ are generated from this file: run `npm run prebuild` after changing it.
 
 const settings = JSON.parse(process.env.EXPO_PUBLIC_SETTINGS ?? '{}')
-const appId = process.env.APP_ID ?? 'com.example.itinerary'
+const appId = settings.appId ?? 'com.example.itinerary'
 
 const GREEN = '#17392F'
 const PAPER = '#F7F4EE'

@@ -44,6 +44,7 @@ test('ios/ and android/ are in step with the app config', () => {
 describe('projects generated with production settings', () => {
   const generated = join(scratch, 'production')
   const settings = {
+    appId: 'example.agency.trips',
     appUrl: 'https://trips.agency.example',
     firebase: { projectId: 'agency', linkDomain: 'links.agency.example' },
     sentryDsn: 'http://key@127.0.0.1/1',
@@ -51,7 +52,6 @@ describe('projects generated with production settings', () => {
   }
   before(() =>
     prebuildInto(generated, {
-      APP_ID: 'example.agency.trips',
       EXPO_PUBLIC_SETTINGS: JSON.stringify(settings),
     }),
   )

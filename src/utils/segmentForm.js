@@ -5,7 +5,8 @@ import { LIMITS } from './limits.js'
 import { blankMoment, momentValues } from './moments.js'
 import { amountToText, parseAmount } from './money.js'
 import { countryOfPhone, formatPhone, parsePhone } from './phone.js'
-import { needsEnd, readSchedule } from './segmentSchedule.js'
+import { isStay } from './segments.js'
+import { readSchedule } from './segmentSchedule.js'
 import { addDays, localDate } from './time.js'
 import { isBlank, parseProse } from './typedText.js'
 import { countriesOf, whereabouts } from './whereabouts.js'
@@ -99,7 +100,7 @@ export function segmentValues(segment) {
     ...shared,
     title: segment.title,
     start: momentValues(startAt, localTz),
-    end: endsSameDay && !needsEnd(segment.type) ? { ...end, date: '' } : end,
+    end: endsSameDay && !isStay(segment) ? { ...end, date: '' } : end,
     zone: localTz,
     endZone: endTz ?? '',
     dropOffAddress: segment.dropOffAddress ?? '',

@@ -1,12 +1,10 @@
 import { attempt, refuse, within } from './formReader.js'
 import { readMoment, suggestDate } from './moments.js'
+import { isStay } from './segments.js'
 import { HOUR, instantsAt, localDate, toMs, zoneLabel, zoneOf } from './time.js'
 import { isBlank } from './typedText.js'
 
 /** @typedef {import('./types.js').SegmentType} SegmentType */
-
-/** @param {SegmentType} type */
-export const needsEnd = (type) => type === 'hotel' || type === 'cruise'
 
 /** @param {SegmentType} type */
 export const mayEndElsewhere = (type) => type !== 'hotel' && type !== 'dining'
@@ -35,7 +33,7 @@ export function readSchedule(read, values, { from, firstDate, zonesAt }) {
   const possibleZones = (date, time) => {
     const zones = zonesAt(date ?? firstDate, time ?? '12:00')
     // Nobody checks in on the way to the airport.
-    return time && !needsEnd(values.type) ? zones : zones.slice(0, 1)
+    return time && !isStay(values) ? zones : zones.slice(0, 1)
   }
 
   const start = readMoment(within(read, 'start'), values.start, {
@@ -50,12 +48,12 @@ export function readSchedule(read, values, { from, firstDate, zonesAt }) {
   })
   const zones = possibleZones(start.date, start.time)
 
-  if (!needsEnd(values.type) && isBlank(values.end.date) && isBlank(values.end.time)) return { start, zones }
+  if (!isStay(values) && isBlank(values.end.date) && isBlank(values.end.time)) return { start, zones }
   const endTz = mayEndElsewhere(values.type) && values.endZone ? known('endZone', values.endZone) : start.tz
   const end = readMoment(within(read, 'end'), values.end, {
     from,
     zoneAt: () => endTz,
-    suggest: needsEnd(values.type)
+    suggest: isStay(values)
       ? undefined
       : (time) => start.instant && endTz && suggestEndDate(start.instant, time, endTz),
   })

@@ -1,3 +1,4 @@
+import { isStay } from './segments.js'
 import { HOUR, formatDate, formatDuration, toMs, wallTime, zoneLabel } from './time.js'
 import { capitalise, foldForSearch } from './words.js'
 
@@ -26,7 +27,7 @@ function looksLike(a, b) {
   if (!a.startAt || !b.startAt) return false
   const apart = Math.abs(toMs(a.startAt) - toMs(b.startAt))
   // The car to dinner and the car back often share a title.
-  if (apart >= (a.type === 'hotel' || a.type === 'cruise' ? 12 : 2) * HOUR) return false
+  if (apart >= (isStay(a) ? 12 : 2) * HOUR) return false
   const sameTitle = a.title && b.title && foldForSearch(a.title) === foldForSearch(b.title)
   return Boolean(sameTitle || (a.confirmationNo && a.confirmationNo === b.confirmationNo))
 }

@@ -19,7 +19,7 @@ function CurrencyField({ name }) {
       autoCapitalize="characters"
       text={field.value}
       search={searchCurrencies}
-      onType={field.change}
+      onType={(text) => field.change(text.toUpperCase())}
     />
   )
 }

@@ -11,9 +11,10 @@ import { Notice } from '../Notice'
 import { Screen } from '../Screen'
 import { space, useWide } from '../theme'
 import { CancelAction } from './CancelAction'
-import { focusFirst } from './focusFirst'
 import { LeaveGuard } from './LeaveGuard'
+import { focusFirst } from './scrolling'
 import { HostContext } from './useFormField'
+import { useSteadyClicks } from './useSteadyClicks'
 
 /** @typedef {import('../../utils/formReader.js').FieldErrors} FieldErrors */
 /** @typedef {{ tone: 'danger' | 'good', message: string, stale?: boolean }} Outcome */
@@ -71,6 +72,8 @@ export function Editor({
   const [fields] = useState(() => /** @type {import('./useFormField').Host['fields']} */ (new Map()))
   const [outcome, setOutcome] = useState(/** @type {Outcome | null} */ (null))
   const finished = useRef(false)
+  const scrollRef = useRef(null)
+  useSteadyClicks()
   const validate = useCallback((/** @type {Values} */ values) => nested(read(values).errors), [read])
 
   /** @param {Saved} saved */
@@ -87,7 +90,7 @@ export function Editor({
       const field =
         error instanceof AppError && error.field && (fieldOf?.(error.field, values) ?? error.field)
       if (field && fields.has(field)) {
-        focusFirst(fields, [field])
+        focusFirst({ fields, scrollRef }, [field])
         return nested({ [field]: messageOf(error) })
       }
       setOutcome(failure(error))
@@ -100,7 +103,7 @@ export function Editor({
     if (finished.current || form.getState().submitting) return
     setOutcome(null)
     form.submit()
-    focusFirst(fields, Object.keys(read(form.getState().values).errors))
+    focusFirst({ fields, scrollRef }, Object.keys(read(form.getState().values).errors))
   }
 
   /** @param {import('final-form').FormApi<Values>} form */
@@ -125,9 +128,9 @@ export function Editor({
 
   return (
     <Form initialValues={opened} validate={validate} onSubmit={send}>
-      {({ form, values = opened, initialValues = opened, submitting, submitFailed }) => {
+      {({ form, values = opened, initialValues = opened, submitting, submitFailed, touched }) => {
         const { [WHOLE_FORM]: formError, ...fieldErrors } = submitFailed ? read(values).errors : {}
-        const faults = Object.keys(fieldErrors).length
+        const faults = Object.keys(fieldErrors).filter((name) => touched?.[name]).length
         const untouched = Object.fromEntries(notTyping.map((name) => [name, initialValues[name]]))
         const footer = (
           <View
@@ -158,8 +161,8 @@ export function Editor({
           </View>
         )
         return (
-          <HostContext value={{ fields, submit: () => submit(form) }}>
-            <Screen {...page.screen} footer={footer}>
+          <HostContext value={{ fields, scrollRef, submit: () => submit(form) }}>
+            <Screen {...page.screen} scrollRef={scrollRef} footer={footer}>
               {page.children}
               {cancellation && (
                 <View style={wide && { alignItems: 'flex-start' }}>

@@ -24,7 +24,7 @@ function useTyped(name) {
  * `suggestion` stands in for an empty field.
  * @param {{ name: string, label: string, from: string, near: string, suggestion?: string, placeholder?: string }} props
  */
-export function DateField({ name, label, from, near, suggestion, placeholder = 'Day and month' }) {
+export function DateField({ name, label, from, near, suggestion, placeholder = 'day month' }) {
   const { text, active, change } = useTyped(name)
   const date = attempt(() => parseDate(text, from))
   const suggested = !text && suggestion ? dateToText(suggestion) : undefined
@@ -40,7 +40,7 @@ export function DateField({ name, label, from, near, suggestion, placeholder = '
         {...inputProps}
         name={name}
         label={label}
-        width={156}
+        width={152}
         value={text || (!active && suggested) || ''}
         placeholder={suggested ?? placeholder}
         hint={shown && dotted(formatDate(shown, pattern), suggested && 'suggested')}

@@ -3,9 +3,6 @@ import { Text } from '../Text'
 import { makeStyles, radius, space, tint, TOUCH } from '../theme'
 import { Touchable } from '../Touchable'
 
-// In a browser, a click would otherwise take the focus and close the list before it lands.
-const KEEP_FOCUS = { onMouseDown: (/** @type {Event} */ event) => event.preventDefault() }
-
 /**
  * @template Value
  * @param {{ id: string, label: string, options: import('../../utils/options.js').Option<Value>[],
@@ -19,7 +16,6 @@ export function OptionList({ id, label, options, highlighted, onChoose }) {
       role={/** @type {'list'} */ ('listbox')}
       aria-label={`${label} suggestions`}
       style={styles.list}
-      {...KEEP_FOCUS}
     >
       {options.map((option, index) => (
         <Touchable
@@ -31,7 +27,9 @@ export function OptionList({ id, label, options, highlighted, onChoose }) {
           onPress={() => onChoose(option.value)}
           style={[styles.option, index === highlighted && styles.highlighted]}
         >
-          <Text variant="strong">{option.title}</Text>
+          <Text variant="strong" style={styles.title}>
+            {option.title}
+          </Text>
           <Text variant="small" numberOfLines={1} style={styles.detail}>
             {option.detail}
           </Text>
@@ -46,13 +44,12 @@ const useStyles = makeStyles(({ colors }) => ({
   option: {
     minHeight: TOUCH,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
   highlighted: { backgroundColor: tint(colors.accent) },
-  detail: { flexShrink: 1 },
+  title: { minWidth: 36, maxWidth: '70%' },
+  detail: { flex: 1 },
 }))

@@ -39,6 +39,7 @@ export function ZoneField({ name, tz, offset, searchAirports, ...rest }) {
       field={field}
       text={zoneLabel(tz ?? field.value)}
       detail={offset}
+      width={200}
       placeholder="City"
       // Airports know the zone of towns that no zone is named after. Offline, the names alone will do.
       search={async (query) => zoneOptions(query, await findAirports(searchAirports, query).catch(() => []))}

@@ -1,6 +1,8 @@
-import { createContext, Fragment, use, useId, useLayoutEffect, useState } from 'react'
+import { createContext, Fragment, use, useId, useLayoutEffect, useRef, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { space, useWide } from '../theme'
+import { reveal } from './scrolling'
+import { HostContext } from './useFormField'
 
 /** @typedef {import('react').ReactNode} Node */
 /** @typedef {Record<string, Node>} Panels */
@@ -10,8 +12,12 @@ const RowContext = createContext(/** @type {((update: (panels: Panels) => Panels
 /** Fields side by side, which wrap when the screen is narrow or the text large. @param {{ children: Node }} props */
 export function FieldRow({ children }) {
   const [panels, setPanels] = useState(/** @type {Panels} */ ({}))
+  const host = use(HostContext)
+  const rowRef = useRef(null)
+  const revealPanel = () =>
+    host && Object.keys(panels).length && reveal(host.scrollRef.current, rowRef.current)
   return (
-    <View style={{ gap: space.sm }}>
+    <View ref={rowRef} onLayout={revealPanel} style={{ gap: space.sm }}>
       <View style={{ flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.md }}>
         <RowContext value={setPanels}>{children}</RowContext>
       </View>

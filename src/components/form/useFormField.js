@@ -10,7 +10,12 @@ import { useWide } from '../theme'
  * @property {import('react').RefObject<(() => Promise<void>) | null>} settleRef Finishes a look-up before a save.
  */
 
-/** @typedef {{ fields: Map<string, MountedField>, submit: () => void }} Host */
+/**
+ * @typedef {object} Host What the Editor gives its fields.
+ * @property {Map<string, MountedField>} fields
+ * @property {import('react').RefObject<import('react-native').ScrollView | null>} scrollRef
+ * @property {() => void} submit
+ */
 
 export const HostContext = createContext(/** @type {Host | null} */ (null))
 

@@ -4,7 +4,8 @@ import { FieldRow } from '../../components/form/layout'
 import { DateField, OccurrenceField, TimeField } from '../../components/form/MomentFields'
 import { ZoneField } from '../../components/form/PlaceFields'
 import { searchAirports } from '../../stores/airports'
-import { mayEndElsewhere, needsEnd } from '../../utils/segmentSchedule.js'
+import { isStay } from '../../utils/segments.js'
+import { mayEndElsewhere } from '../../utils/segmentSchedule.js'
 import { daysBetween, formatDuration, offsetLabel, toMs, zoneLabel } from '../../utils/time.js'
 import { count } from '../../utils/words.js'
 
@@ -13,11 +14,11 @@ import { count } from '../../utils/words.js'
 /** @param {Moment} [moment] */
 const offsetOf = (moment) => moment?.instant && moment.tz && offsetLabel(moment.instant, moment.tz)
 
-/** "5 nights" or "2 h 30". @param {boolean} isStay @param {Moment} start @param {Moment} [end] */
-function lengthOf(isStay, start, end) {
+/** "5 nights" or "2 h 30". @param {boolean} inNights @param {Moment} start @param {Moment} [end] */
+function lengthOf(inNights, start, end) {
   if (!start.instant || !end?.instant || toMs(end.instant) <= toMs(start.instant)) return undefined
   const nights = daysBetween(start.date ?? '', end.date ?? '')
-  return isStay && nights > 0
+  return inNights && nights > 0
     ? count(nights, 'night')
     : formatDuration(toMs(end.instant) - toMs(start.instant))
 }
@@ -34,8 +35,7 @@ export function ScheduleFields({
   context: { from, firstDate },
 }) {
   const form = useForm()
-  const isStay = needsEnd(values.type)
-  const optional = isStay ? undefined : 'Optional'
+  const optional = isStay(values) ? undefined : 'Optional'
   return (
     <>
       <FieldRow>
@@ -66,7 +66,7 @@ export function ScheduleFields({
         <TimeField
           name="end.time"
           label={`${wording.end} time`}
-          note={lengthOf(isStay, start, end)}
+          note={lengthOf(isStay(values), start, end)}
           placeholder={optional}
         />
       </FieldRow>

@@ -11,7 +11,8 @@ import { searchAirports } from '../../stores/airports'
 import { placeOf } from '../../utils/flightLeg.js'
 import { createReader } from '../../utils/formReader.js'
 import { phoneCountries } from '../../utils/segmentForm.js'
-import { needsEnd, readSchedule } from '../../utils/segmentSchedule.js'
+import { isStay } from '../../utils/segments.js'
+import { readSchedule } from '../../utils/segmentSchedule.js'
 import { capitalise } from '../../utils/words.js'
 import { ContactsCard, DriverCard } from './PeopleCards'
 import { ScheduleFields } from './ScheduleFields'
@@ -42,19 +43,17 @@ export function SegmentFields({ context, saved }) {
         near={context.firstDate}
       />
     ) : (
-      <>
-        <Card title={type}>
-          <TextField name="title" label="Title" placeholder={WORDING[type].example} />
-          <ScheduleFields values={values} schedule={schedule} wording={WORDING[type]} context={context} />
-          <TextField name="address" label={WORDING[type].address} />
-          {type === 'transfer' && <TextField name="dropOffAddress" label="Drop-off address" />}
-        </Card>
-        {type === 'transfer' && <DriverCard countries={countries.driver} />}
-      </>
+      <Card title={type}>
+        <TextField name="title" label="Title" placeholder={WORDING[type].example} />
+        <ScheduleFields values={values} schedule={schedule} wording={WORDING[type]} context={context} />
+        <TextField name="address" label={WORDING[type].address} />
+        {type === 'transfer' && <TextField name="dropOffAddress" label="Drop-off address" />}
+      </Card>
     )
 
   const booking = (
     <>
+      {type === 'transfer' && <DriverCard countries={countries.driver} />}
       <Card title="Booking">
         <FieldRow>
           <TextField name="supplier" label="Supplier" autoCapitalize="words" />
@@ -70,7 +69,7 @@ export function SegmentFields({ context, saved }) {
           <AmountField
             name="price"
             label="Price"
-            hint={needsEnd(type) ? 'For the whole stay' : undefined}
+            hint={isStay(values) ? 'For the whole stay' : undefined}
             choosesCurrency
           />
         )}

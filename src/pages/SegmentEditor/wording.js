@@ -5,7 +5,7 @@
  */
 export const WORDING = {
   hotel: { example: 'The hotel’s name', start: 'Check-in', end: 'Check-out', address: 'Address' },
-  cruise: { example: 'The ship or voyage', start: 'Boarding', end: 'Disembarking', address: 'Port address' },
+  cruise: { example: 'The ship or voyage', start: 'Embark', end: 'Disembark', address: 'Port address' },
   transfer: { example: 'Car to the airport', start: 'Pick-up', end: 'Drop-off', address: 'Pick-up address' },
   tour: { example: 'Private tour of the old town', start: 'Start', end: 'End', address: 'Meeting point' },
   dining: { example: 'The restaurant’s name', start: 'Reservation', end: 'End', address: 'Address' },

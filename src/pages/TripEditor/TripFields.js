@@ -46,7 +46,9 @@ export function TripFields({ clients, sharedWith, today, onAddClient }) {
           {sharedWith ? (
             <Row label="Client" value={clients.find(({ id }) => id === sharedWith)?.name} />
           ) : (
-            <ClientField clients={clients} />
+            <FieldRow>
+              <ClientField clients={clients} />
+            </FieldRow>
           )}
           {!clients.length && (
             <Button kind="secondary" icon={UserPlus} label="Add your first client" onPress={onAddClient} />
@@ -60,11 +62,13 @@ export function TripFields({ clients, sharedWith, today, onAddClient }) {
             <DateField name="startDate" label="First day" from={tripDatesFrom(today)} near={today} />
             <DateField name="endDate" label="Last day" from={tripDatesFrom(startDate)} near={startDate} />
           </FieldRow>
-          <AirportField
-            name="destinationAirport"
-            label="Destination airport"
-            searchAirports={searchAirports}
-          />
+          <FieldRow>
+            <AirportField
+              name="destinationAirport"
+              label="Destination airport"
+              searchAirports={searchAirports}
+            />
+          </FieldRow>
         </Card>
       }
     />

@@ -1,0 +1,31 @@
+import { useEffect } from 'react'
+
+const CONTROLS = '[role=button], [role=radio], [role=option], input[type=date], input[type=time]'
+
+/** @param {Event} event */
+const controlOf = ({ target }) =>
+  target instanceof Element ? /** @type {HTMLElement | null} */ (target.closest(CONTROLS)) : null
+
+/** @param {Event} event */
+const holdFocus = (event) => controlOf(event) && event.preventDefault()
+
+/** @param {Event} event */
+function moveFocus(event) {
+  const control = controlOf(event)
+  if (control?.getAttribute('role') !== 'option') control?.focus({ preventScroll: true })
+}
+
+/**
+ * Leaving a field closes its list or shows its error. A browser does that as the mouse goes down, which would
+ * move the button from under the pointer and lose the click, so the focus is held until the click lands.
+ */
+export function useSteadyClicks() {
+  useEffect(() => {
+    document.addEventListener('mousedown', holdFocus, true)
+    document.addEventListener('click', moveFocus, true)
+    return () => {
+      document.removeEventListener('mousedown', holdFocus, true)
+      document.removeEventListener('click', moveFocus, true)
+    }
+  }, [])
+}

@@ -1,15 +1,15 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { View } from 'react-native'
 import { useTheme } from '../components/theme'
+import SignIn from '../pages/SignIn'
 import { useSession } from '../stores/session'
-import { lazyPage } from './lazyPage'
+import { usePreloadedPages } from './later'
 import { SignedIn } from './SignedIn'
-
-const SignIn = lazyPage(() => import('../pages/SignIn'))
 
 export function Router() {
   const { started, session, signInLink } = useSession()
   const { colors } = useTheme()
+  usePreloadedPages()
   if (!started) return <View style={{ flex: 1, backgroundColor: colors.background }} />
   if (!session || signInLink) return <SignIn />
   const { id, role } = session.account.user

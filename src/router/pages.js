@@ -1,9 +1,10 @@
 import House from 'lucide-react-native/icons/house'
 import Luggage from 'lucide-react-native/icons/luggage'
 import User from 'lucide-react-native/icons/user'
+import AdvisorHome from '../pages/AdvisorHome'
 import TripDetail from '../pages/TripDetail'
 import Trips from '../pages/Trips'
-import { lazyPage } from './lazyPage'
+import { later } from './later'
 
 /** @import { Routes, TabRoutes } from '../pages/routes' */
 
@@ -24,21 +25,8 @@ import { lazyPage } from './lazyPage'
 /** @type {Tab[]} */
 const TABS = [
   { name: 'Trips', title: 'Trips', path: '', only: 'client', icon: Luggage, component: Trips },
-  {
-    name: 'Home',
-    title: 'Home',
-    path: '',
-    only: 'advisor',
-    icon: House,
-    component: lazyPage(() => import('../pages/AdvisorHome')),
-  },
-  {
-    name: 'Account',
-    title: 'Account',
-    path: 'account',
-    icon: User,
-    component: lazyPage(() => import('../pages/Account')),
-  },
+  { name: 'Home', title: 'Home', path: '', only: 'advisor', icon: House, component: AdvisorHome },
+  { name: 'Account', title: 'Account', path: 'account', icon: User, component: later('Account') },
 ]
 
 /** @type {Page<keyof Routes>[]} */
@@ -48,34 +36,29 @@ const STACK = [
     name: 'SegmentDetail',
     title: 'Booking',
     path: 'trips/:tripId/segments/:segmentId',
-    component: lazyPage(() => import('../pages/SegmentDetail')),
+    component: later('SegmentDetail'),
   },
-  {
-    name: 'SetPassword',
-    title: 'Set password',
-    path: 'account/password',
-    component: lazyPage(() => import('../pages/SetPassword')),
-  },
+  { name: 'SetPassword', title: 'Set password', path: 'account/password', component: later('SetPassword') },
   {
     name: 'TripEditor',
     title: 'Trip details',
     path: 'edit/trip/:tripId?',
     only: 'advisor',
-    component: lazyPage(() => import('../pages/TripEditor')),
+    component: later('TripEditor'),
   },
   {
     name: 'SegmentEditor',
     title: 'Segment',
     path: 'trips/:tripId/edit/:segmentId?',
     only: 'advisor',
-    component: lazyPage(() => import('../pages/SegmentEditor')),
+    component: later('SegmentEditor'),
   },
   {
     name: 'ClientEditor',
     title: 'Client',
     path: 'edit/client/:clientId?',
     only: 'advisor',
-    component: lazyPage(() => import('../pages/ClientEditor')),
+    component: later('ClientEditor'),
   },
 ]
 

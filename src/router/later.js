@@ -1,0 +1,46 @@
+import { useEffect, useState } from 'react'
+import { Failure, Loading } from '../components/QueryState'
+import { Screen } from '../components/Screen'
+import { AppError, NEEDS_CONNECTION } from '../utils/errors.js'
+
+/** @typedef {typeof import('./laterPages')} LaterPages */
+
+const PRELOAD_AFTER = 800
+
+/** @type {LaterPages | undefined} */
+let loaded
+const load = async () => (loaded = await import('./laterPages'))
+
+/** Fetches the later pages once the first screen has had its turn. A failure waits until one is opened. */
+export function usePreloadedPages() {
+  useEffect(() => {
+    const timer = setTimeout(() => load().catch(() => {}), PRELOAD_AFTER)
+    return () => clearTimeout(timer)
+  }, [])
+}
+
+/**
+ * One of the later pages. Unlike React's `lazy`, it can be tried again after a failed download, and is
+ * not held back by Suspense's 300 ms throttle.
+ * @param {keyof LaterPages} name
+ */
+export function later(name) {
+  /** @param {object} props */
+  return function LaterPage(props) {
+    const [pages, setPages] = useState(loaded)
+    const [error, setError] = useState(/** @type {unknown} */ (null))
+
+    useEffect(() => {
+      if (pages || error) return
+      load().then(setPages, (cause) =>
+        setError(cause?.name === 'AsyncRequireError' ? new AppError('offline', NEEDS_CONNECTION) : cause),
+      )
+    }, [pages, error])
+
+    if (error && !(error instanceof AppError)) throw error
+    if (!pages)
+      return <Screen>{error ? <Failure error={error} onRetry={() => setError(null)} /> : <Loading />}</Screen>
+    const Page = /** @type {import('react').ComponentType<object>} */ (pages[name])
+    return <Page {...props} />
+  }
+}

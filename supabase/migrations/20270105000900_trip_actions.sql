@@ -26,8 +26,7 @@ create function private.check_version(based_on int, version int, edited boolean,
 language plpgsql set search_path = '' as $$
 begin
   if coalesce(based_on <> version, edited) then
-    perform private.refuse(
-      409, format('This %s was changed elsewhere after you opened it. Open it again to see the latest.', noun));
+    perform private.refuse(409, format('This %s was changed elsewhere after you opened it.', noun));
   end if;
 end $$;
 
@@ -92,7 +91,8 @@ begin
     perform private.refuse(400, format('A trip can last at most %s days.', private.limit_for('tripDays')), 'endDate');
   end if;
 
-  destination := private.read_airport(input ->> 'destination_airport', 'destinationAirport', 'the destination airport');
+  destination := private.read_airport(
+    input ->> 'destination_airport', 'destinationAirport', 'the destination airport');
   trip.destination_airport := destination.iata;
   trip.destination_city := destination.city;
   trip.destination_tz := destination.tz;

@@ -45,7 +45,8 @@ begin
   segment.type := private.read_choice(input ->> 'type', 'type', 'a type', '{flight,hotel,cruise,transfer,tour,dining}');
   segment.supplier := private.read_text(input ->> 'supplier', 'supplier', 'the supplier');
   segment.contacts := private.read_contacts(input -> 'contacts');
-  segment.confirmation_no := private.read_text(input ->> 'confirmation_no', 'confirmationNo', 'the confirmation number');
+  segment.confirmation_no := private.read_text(
+    input ->> 'confirmation_no', 'confirmationNo', 'the confirmation number');
   segment.notes := private.read_text(input ->> 'notes', 'notes', 'the notes', private.limit_for('note'));
   segment.address := private.read_text(input ->> 'address', 'address', 'the address', private.limit_for('address'));
   segment.drop_off_address := private.read_text(

@@ -104,7 +104,7 @@ begin
     perform private.refuse(400, 'Send a list of at least one booking.');
   end if;
   ids := array(select distinct private.read_id(input ->> 'id') from json_array_elements(inputs) input limit most + 1);
-  if (select count(*) from (select unnest(ids) union select id from public.segments where trip_id = trip.id) every_id) > most then
+  if cardinality(array(select unnest(ids) union select id from public.segments where trip_id = trip.id)) > most then
     perform private.refuse(400, format('A trip can hold at most %s segments.', private.with_commas(most)));
   elsif cardinality(ids) < json_array_length(inputs) then
     perform private.refuse(400, 'Two of these bookings have the same id.', 'id');

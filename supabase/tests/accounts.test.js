@@ -3,6 +3,7 @@ import { describe, test } from 'node:test'
 import { callAuth } from '../../local/testing/harness.js'
 import { createApp } from '../functions/api/app.js'
 import { createFirebaseAuth } from '../functions/api/firebaseAuth.js'
+import { http } from '../functions/api/http.js'
 import { startFaultyLink } from './faultyLink.js'
 import * as given from './fixtures.js'
 
@@ -208,6 +209,18 @@ test('only a client’s own advisor can use the routes', async () => {
   assert.deepEqual(await statuses(rival.token, client.id), [404, 404])
   assert.deepEqual(await statuses(advisor.token, advisor.id), [404, 404])
   assert.deepEqual([await firebase().idOf(person.email), linksTo(client.email)], [undefined, []])
+})
+
+test('a link names the phone app and its domain when they are set', async (t) => {
+  const post = t.mock.method(http, 'post')
+  const settings = { APP_ID: 'com.example.trips', FIREBASE_LINK_DOMAIN: 'links.example.com' }
+  const email = newEmail()
+  await createFirebaseAuth({ ...agency.stack.env, ...settings }).sendSignInLink(email)
+  const { iOSBundleId, androidPackageName, linkDomain } = post.mock.calls.at(-1).arguments[1]
+  assert.deepEqual(
+    [iOSBundleId, androidPackageName, linkDomain, linksTo(email).length],
+    [settings.APP_ID, settings.APP_ID, settings.FIREBASE_LINK_DOMAIN, 1],
+  )
 })
 
 test('a browser on another origin may call the function and read its refusals', async () => {

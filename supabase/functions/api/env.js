@@ -4,6 +4,7 @@
  * @property {string} SUPABASE_ANON_KEY
  * @property {string} SUPABASE_SERVICE_ROLE_KEY
  * @property {string} APP_URL
+ * @property {string} [APP_ID] The phone app's bundle id and package name.
  * @property {string} FIREBASE_SERVICE_ACCOUNT Google's JSON key.
  * @property {string} [FIREBASE_AUTH_URL]
  * @property {string} [FIREBASE_LINK_DOMAIN]

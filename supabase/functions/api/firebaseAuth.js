@@ -58,6 +58,8 @@ export function createFirebaseAuth(env) {
         email,
         continueUrl: `${env.APP_URL.replace(/\/$/, '')}/sign-in`,
         canHandleCodeInApp: true,
+        iOSBundleId: env.APP_ID || undefined,
+        androidPackageName: env.APP_ID || undefined,
         linkDomain: env.FIREBASE_LINK_DOMAIN || undefined,
       }),
   }

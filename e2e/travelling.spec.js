@@ -103,13 +103,11 @@ test('the driver can be called and texted, and Directions work with or without l
   await expect.poll(opened).toBe('sms:+819012345678')
 
   await button(page, 'Directions').click()
-  await expect
-    .poll(route)
-    .toEqual({
-      api: '1',
-      origin: 'Haneda Terminal 3, Arrivals',
-      destination: '1-5-6 Otemachi & Annex, Tokyo',
-    })
+  await expect.poll(route).toEqual({
+    api: '1',
+    origin: 'Haneda Terminal 3, Arrivals',
+    destination: '1-5-6 Otemachi & Annex, Tokyo',
+  })
 
   await page.context().grantPermissions(['geolocation'])
   await page.context().setGeolocation({ latitude: 35.55, longitude: 139.78 })

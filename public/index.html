@@ -22,7 +22,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #82622a;
         outline-offset: -2px;
       }
@@ -30,7 +30,7 @@
         body {
           background: #121412;
         }
-        :focus-visible {
+        :focus-visible:not(input, textarea) {
           outline-color: #d3b983;
         }
       }

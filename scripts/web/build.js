@@ -32,7 +32,7 @@ const KEEP_FOR = 24 * 60 * 60 * 1000
 function sourceFingerprint() {
   const files = [...SOURCE_FILES]
   for (const folder of SOURCE_FOLDERS) {
-    const names = readdirSync(join(ROOT, folder), { recursive: true })
+    const names = readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' })
     files.push(
       ...names
         .filter((name) => /\.\w+$/.test(name) && !/\.test\.js$|testing/.test(name))

@@ -34,6 +34,7 @@ export const sendSignInLink = (email) =>
     firebase.sendSignInLinkToEmail(auth, email, {
       url: `${settings.appUrl}/sign-in`,
       handleCodeInApp: true,
+      ...(settings.appId && { iOS: { bundleId: settings.appId }, android: { packageName: settings.appId } }),
       ...(settings.firebase.linkDomain && { linkDomain: settings.firebase.linkDomain }),
     }),
   )

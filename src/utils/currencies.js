@@ -45,6 +45,7 @@ const MARKS = {
   UAH: '₴',
   USD: 'us$ $us',
   VND: '₫ đ',
+  XPF: 'f fcfp cfp',
   ZAR: 'r',
 }
 

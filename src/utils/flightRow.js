@@ -9,20 +9,17 @@ const CARRIER_RULE = 'Use the airline’s 2-character code.'
 const NUMBER_RULE = 'A flight number is 1 to 4 digits.'
 
 /** @param {string | undefined} text */
-const compact = (text) =>
-  plainText(text)
-    .toUpperCase()
-    .replace(/[ ./#-]/g, '')
+const upper = (text) => plainText(text).toUpperCase()
 
 const airport = string().required('Choose an airport from the list.')
 
 const flightRowSchema = object({
   carrier: string()
-    .transform(compact)
+    .transform(upper)
     .required('Enter the airline code.')
     .matches(/^[A-Z0-9]{2}$/, { message: CARRIER_RULE, excludeEmptyString: true }),
   number: string()
-    .transform((text) => compact(text).replace(/^0+(?=\d)/, ''))
+    .transform((text) => upper(text).replace(/^[#0]+(?=\d)/, ''))
     .required('Enter the flight number.')
     .matches(/^\d{1,4}$/, { message: NUMBER_RULE, excludeEmptyString: true })
     .notOneOf(['0'], 'A flight number starts from 1.'),
@@ -53,13 +50,13 @@ export function parseFlightField(field, row) {
 
 /** Splits "BA117", however it is spaced, cased or padded. @param {string} text */
 export function parseFlightCode(text) {
-  const code = compact(text).replace(/^FLIGHT:?/, '')
-  if (/^[A-Z]{3}\d+$/.test(code)) throw invalid(CARRIER_RULE, 'carrier')
+  const code = upper(text).replace(/^FLIGHT:? ?/, '')
+  if (/^[A-Z]{3}\W*\d+$/.test(code)) throw invalid(CARRIER_RULE, 'carrier')
   // No airline's code is two digits, so "117" is a number alone and not flight 7 of airline 11.
-  const parts = /^([A-Z][A-Z\d]|\d[A-Z])(\d+)$/.exec(code)
+  const parts = /^([A-Z][A-Z\d]|\d[A-Z])[ ./#-]*(\d+)[.,]?$/.exec(code)
   if (!parts) throw invalid(`${quoted(text)} is not an airline and flight number, such as BA117.`, 'carrier')
   return { carrier: parts[1], number: parseFlightField('number', { number: parts[2] }) }
 }
 
 /** Whether the Airline field holds more than an airline. @param {string | undefined} text */
-export const holdsFlightCode = (text) => /^.{2,}\d/.test(compact(text))
+export const holdsFlightCode = (text) => /^.{2,}\d/.test(upper(text))

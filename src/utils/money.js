@@ -26,7 +26,8 @@ const toDecimal = ({ whole, fraction }, places) =>
 function figureOf(text, currency) {
   const plain = plainText(text)
     .replace(/[’‘ʼ`´٬]/g, "'")
-    .replace(/،/g, ',')
+    .replace(/[،、]/g, ',')
+    .replace(/[·。]/g, '.')
     .replace(/(\d)(?:[.,:/]-+)(?=\D*$)/, '$1') // "1'250.–" and "1.250,-" are whole amounts.
     .replace(/(\d) ?€ ?(\d\d)$/, '$1,$2€')
   if (!plain) throw invalid('Enter an amount.')

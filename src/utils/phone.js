@@ -1,4 +1,4 @@
-import { isSupportedCountry, isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/min'
+import { isSupportedCountry, isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max'
 import { invalid } from './errors.js'
 import { plainText, quoted } from './typedText.js'
 
@@ -14,13 +14,17 @@ export const formatPhone = (e164) => parsePhoneNumberFromString(e164)?.formatInt
 export const countryOfPhone = (e164) => (e164 ? parsePhoneNumberFromString(e164)?.country : undefined)
 
 /**
- * Ranges open faster than the tables are updated, so a number in an unknown range passes, unless it is
- * one digit short of, or over, a number in a known range.
+ * Ranges open faster than the tables are updated, so an unknown one passes if it is next to a known range
+ * of the same length. So does an unassigned 00 block, where fictional numbers live.
  * @param {PhoneNumber} phone
  */
-const isPlausible = (phone) =>
-  phone.isPossible() &&
-  ![`${phone.number}0`, phone.number.slice(0, -1)].some((near) => isValidPhoneNumber(near))
+function isPlausible({ countryCallingCode, nationalNumber }) {
+  const neighbours = [...'0123456789'].flatMap((digit) => [
+    nationalNumber.slice(0, 2) + digit + nationalNumber.slice(3),
+    nationalNumber.replace(/^(\d)00/, (_, area) => `${area}${digit}0`),
+  ])
+  return neighbours.some((number) => isValidPhoneNumber(`+${countryCallingCode}${number}`))
+}
 
 /**
  * @param {string} text
@@ -51,5 +55,5 @@ export function parsePhone(text, country) {
   if (numbers.length) return numbers[0]
   if (abroad && !readings.length) throw invalid(`${quoted(text)} has no known country code and number.`)
   const advice = abroad ? '' : ' For another country, start with its code, such as +44.'
-  throw invalid(`${quoted(text)} has too few or too many digits.${advice}`)
+  throw invalid(`${quoted(text)} has a digit wrong, missing or to spare.${advice}`)
 }

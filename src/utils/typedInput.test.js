@@ -106,6 +106,7 @@ describe('phone numbers', () => {
     ['(+44) (0) 20-7946-0123', 'JP'],
     ['0044 20 7946 0123', undefined],
     ['0044 20 7946 0123', 'US'],
+    ['0044 20 7946 0123', 'JP'],
     ['011 44 20 7946 0123', 'US'],
     ['44 20 7946 0123', 'GB'],
     ['Tel: +44.20.7946.0123', 'FR'],
@@ -121,11 +122,14 @@ describe('phone numbers', () => {
   })
 
   test.each([
-    ['12345', 'GB', /digits/],
-    ['+44 20 7946 012', 'GB', /digits/],
+    ['+81 90 1234 567', 'GB', /digit/],
+    ['06 12 34 56 78', 'GB', /another country/],
+    ['212 555 0123', 'GB', /another country/],
+    ['12345', 'GB', /digit/],
+    ['+44 20 7946 012', 'GB', /digit/],
     ['020 7946 0123', undefined, /country code/],
     ['+44 20 7946 0123 ext. 12', 'GB', /extension/],
-    ['+44 20 7946 0123 / 0124', 'GB', /digits/],
+    ['+44 20 7946 0123 / 0124', 'GB', /digit/],
     ['090 1234 5678', ['JP', 'GB'], /\+81 90 1234 5678 or \+44/],
     ['ask the hotel', 'GB', /not a phone number/],
   ])('%s is refused', (text, country, why) => expect(() => parsePhone(text, country)).toThrow(refusal(why)))
@@ -146,7 +150,7 @@ describe('flight codes', () => {
     expect(parseFlightCode('ＮＨ２１２')).toEqual({ carrier: 'NH', number: '212' })
   })
 
-  test.each(['BA12345', 'BA', '117', 'BAW117', 'BA0'])('%s is refused', (text) => {
+  test.each(['BA12345', 'BA', '117', 'BAW117', 'BA0', 'BA 1/2', 'B 117'])('%s is refused', (text) => {
     expect(() => parseFlightCode(text)).toThrow(refusal(/airline|flight number/))
   })
 })

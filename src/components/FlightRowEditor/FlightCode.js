@@ -1,6 +1,7 @@
 import { useForm } from 'react-final-form'
 import { holdsFlightCode, parseFlightCode, parseFlightField } from '../../utils/flightRow.js'
 import { attempt } from '../../utils/formReader.js'
+import { SELECT_ON_FOCUS } from '../form/focus'
 import { LITERAL, TextField } from '../form/TextField'
 
 /** The Airline and Number fields. A whole code in either is shared out between them.
@@ -8,7 +9,8 @@ import { LITERAL, TextField } from '../form/TextField'
 export function FlightCode({ name, leg }) {
   const form = useForm()
   /** @param {Partial<Record<'carrier' | 'number', string>>} parts */
-  const set = (parts) => form.change(name, { ...leg, ...parts })
+  const set = (parts) =>
+    form.batch(() => Object.entries(parts).forEach(([field, text]) => form.change(`${name}.${field}`, text)))
   /** @param {string} text */
   const codeIn = (text) => (holdsFlightCode(text) ? attempt(() => parseFlightCode(text)) : undefined)
 
@@ -32,21 +34,21 @@ export function FlightCode({ name, leg }) {
     <>
       <TextField
         {...LITERAL}
+        {...SELECT_ON_FOCUS}
         name={`${name}.carrier`}
         label="Airline"
         width={68}
         autoCapitalize="characters"
-        selectTextOnFocus
         onChangeText={typeCarrier}
         onLeave={() => tidy('carrier')}
       />
       <TextField
         {...LITERAL}
+        {...SELECT_ON_FOCUS}
         name={`${name}.number`}
         label="Number"
         width={68}
         inputMode="numeric"
-        selectTextOnFocus
         onLeave={() => tidy('number')}
       />
     </>

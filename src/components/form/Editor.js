@@ -11,10 +11,10 @@ import { Notice } from '../Notice'
 import { Screen } from '../Screen'
 import { space, useWide } from '../theme'
 import { CancelAction } from './CancelAction'
+import { useSteadyClicks } from './focus'
 import { LeaveGuard } from './LeaveGuard'
 import { focusFirst } from './scrolling'
 import { HostContext } from './useFormField'
-import { useSteadyClicks } from './useSteadyClicks'
 
 /** @typedef {import('../../utils/formReader.js').FieldErrors} FieldErrors */
 /** @typedef {{ tone: 'danger' | 'good', message: string, stale?: boolean }} Outcome */

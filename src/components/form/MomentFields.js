@@ -24,7 +24,7 @@ function useTyped(name) {
  * `suggestion` stands in for an empty field.
  * @param {{ name: string, label: string, from: string, near: string, suggestion?: string, placeholder?: string }} props
  */
-export function DateField({ name, label, from, near, suggestion, placeholder = 'day month' }) {
+export function DateField({ name, label, from, near, suggestion, placeholder = 'd mmm yyyy' }) {
   const { text, active, change } = useTyped(name)
   const date = attempt(() => parseDate(text, from))
   const suggested = !text && suggestion ? dateToText(suggestion) : undefined

@@ -4,6 +4,7 @@ import { isBlank } from '../../utils/typedText.js'
 import { Input } from '../Input'
 import { Notice } from '../Notice'
 import { Text } from '../Text'
+import { SELECT_ON_FOCUS } from './focus'
 import { UnderRow, useCell } from './layout'
 import { OptionList } from './OptionList'
 import { LITERAL } from './TextField'
@@ -83,6 +84,7 @@ export function SearchField({ field, label, text, detail, width = 115, search, o
     <>
       <Input
         {...LITERAL}
+        {...SELECT_ON_FOCUS}
         {...inputProps}
         {...comboboxProps}
         role="combobox"
@@ -99,7 +101,6 @@ export function SearchField({ field, label, text, detail, width = 115, search, o
             </Text>
           )
         }
-        selectTextOnFocus
         submitBehavior="submit"
         blurOnSubmit={false}
         onChangeText={(typed) => {

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock'
 import { View } from 'react-native'
 import { Icon } from '../Icon'
 import { space, TOUCH, useTheme } from '../theme'
+import { SELECT_ON_FOCUS } from './focus'
 
 const BUTTON = /** @type {const} */ ({
   width: TOUCH,
@@ -42,5 +43,5 @@ export function usePicker({ mode, value, onPick }) {
       />
     </View>
   )
-  return { inputProps: { after, selectTextOnFocus: true }, panel: null }
+  return { inputProps: { after, ...SELECT_ON_FOCUS }, panel: null }
 }

@@ -3,12 +3,13 @@ import { Button } from '../../components/Button'
 import { Editor } from '../../components/form/Editor'
 import { Unavailable } from '../../components/form/Unavailable'
 import { Screen } from '../../components/Screen'
-import { useClients, useSaveClient } from '../../stores/clients'
+import { useClients } from '../../stores/clients'
 import { useAccount } from '../../stores/session'
 import { clientValues, readClientForm } from '../../utils/clientForm.js'
 import { countryOfPhone } from '../../utils/phone.js'
 import { ClientFields } from './ClientFields'
 import { SignInLink } from './SignInLink'
+import { useSaveClientOnce } from './useSaveClientOnce'
 
 /** @typedef {import('../../utils/types.js').Person} Person */
 
@@ -16,9 +17,11 @@ import { SignInLink } from './SignInLink'
 export default function ClientEditor({ route, navigation }) {
   const clientId = route.params?.clientId
   const clients = useClients()
-  const saveClient = useSaveClient()
+  const saveClient = useSaveClientOnce(clientId)
   const country = countryOfPhone(useAccount().user.phone)
-  const [invited, setInvited] = useState(/** @type {{ client: Person, linkSent: boolean } | null} */ (null))
+  const [invited, setInvited] = useState(
+    /** @type {import('./useSaveClientOnce').SavedClient | null} */ (null),
+  )
   const read = useCallback(
     (/** @type {import('../../utils/clientForm.js').ClientValues} */ values) =>
       readClientForm(values, country),
@@ -62,7 +65,7 @@ export default function ClientEditor({ route, navigation }) {
       open={() => clientValues(client)}
       read={read}
       submitLabel={client ? 'Save changes' : 'Add client'}
-      save={(input) => saveClient.mutateAsync({ ...input, id: clientId })}
+      save={saveClient}
       onSaved={(saved) => (saved.client.email === client?.email ? navigation.goBack() : setInvited(saved))}
     >
       <ClientFields saved={client} country={country} />

@@ -1,5 +1,17 @@
 import { useEffect } from 'react'
 
+// react-native-web's own selectTextOnFocus waits for a timer, by when a quick typist's first keys are in the
+// field and would be typed over. Tab selects without help, and this does it for a click.
+export const SELECT_ON_FOCUS = {
+  /** @param {MouseEvent & { target: HTMLInputElement }} event */
+  onMouseDown(event) {
+    if (event.target === document.activeElement) return
+    event.preventDefault()
+    event.target.focus()
+    event.target.select()
+  },
+}
+
 const CONTROLS = '[role=button], [role=radio], [role=option], input[type=date], input[type=time]'
 
 /** @param {Event} event */

@@ -1,2 +1,0 @@
-/** On a phone, a press leaves the focus where it is. */
-export function useSteadyClicks() {}

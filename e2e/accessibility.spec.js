@@ -1,14 +1,7 @@
-import AxeBuilder from '@axe-core/playwright'
 import { heading } from './testing/app.js'
+import { seriousFindings } from './testing/axe.js'
 import { expect, test } from './testing/fixtures.js'
 import { japan } from './testing/japan.js'
-
-async function seriousFindings(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 160)).join('\n')}`)
-}
 
 for (const [colorScheme, desk] of [
   ['light', false],

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { getRequestListener } from '@hono/node-server'
 import { Hono } from 'hono'
 import { createApp } from '../supabase/functions/api/app.js'
@@ -93,6 +94,7 @@ async function assemble(options, onStop, stop) {
       SUPABASE_ANON_KEY: ANON_KEY,
       SUPABASE_SERVICE_ROLE_KEY: supabase.serviceKey,
       APP_URL: settings.appUrl,
+      JOB_SECRET: randomUUID(),
       FIREBASE_AUTH_URL: `${url}/identitytoolkit.googleapis.com`,
     }),
     async sql(text, params) {
@@ -129,6 +131,8 @@ async function assemble(options, onStop, stop) {
     upgrade: supabase.realtime.upgrade,
   })
 
+  await db.sql('select public.set_server($1, $2)', [`${url}/functions/v1/api`, stack.env.JOB_SECRET])
+  await startNet(db)
   if (demo) {
     await seedIfNew(db, () => {
       onProgress('Adding the demo data')
@@ -136,7 +140,6 @@ async function assemble(options, onStop, stop) {
     })
   }
   onStop(await startCron(db))
-  await startNet(db)
 
   const built = await building
   web = built ? await webRoutes(built, settings) : new Hono()

@@ -1,5 +1,10 @@
+import { anthropic } from './anthropic.js'
+import { fcm } from './fcm.js'
+import { flights } from './flights.js'
 import { googleOAuth } from './googleOAuth.js'
 import { mailbox } from './mailbox.js'
+import { mollie } from './mollie.js'
+import { places } from './places.js'
 
 /**
  * @typedef {object} Context
@@ -19,7 +24,7 @@ import { mailbox } from './mailbox.js'
  */
 
 /** In the order of their sections on the control page. */
-const SIMULATORS = [mailbox, googleOAuth]
+const SIMULATORS = [mailbox, flights, mollie, fcm, places, anthropic, googleOAuth]
 
 /**
  * @param {Context} context

@@ -17,7 +17,7 @@ import { finishBuild } from './finish.js'
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url))
 const BUILDS = join(ROOT, 'dist', 'web')
-const SOURCE_FOLDERS = ['src', 'public', 'assets', 'scripts/web']
+const SOURCE_FOLDERS = ['src', 'public', 'assets', 'help', 'scripts/web']
 const SOURCE_FILES = [
   'index.js',
   'App.js',

@@ -2,6 +2,7 @@ import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promi
 import { createRequire } from 'node:module'
 import { join } from 'node:path'
 import { gzipSync } from 'node:zlib'
+import { addHelpPages } from './help.js'
 import { PAGE_REVISION } from './pages.js'
 
 const require = createRequire(import.meta.url)
@@ -51,6 +52,7 @@ export async function finishBuild(folder) {
   const page = join(folder, 'index.html')
   const head = (await addFont(folder)) + REGISTER
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${head}</head>`))
+  await addHelpPages(folder)
   await addServiceWorker(folder)
   for (const name of await readdir(join(folder, '_expo'), { recursive: true })) {
     const file = join(folder, '_expo', name)

@@ -11,6 +11,8 @@ const REFUSED = [403, 404, 409, 413, 429]
  * @param {{ message?: string, hint?: string | null, code?: string }} [body]
  */
 export function replyError(status, { message, hint, code } = {}) {
+  // Only our server function explains such a status: a provider behind it is down.
+  if (status > 500 && message && code === 'unavailable') return new AppError('refused', message, { status })
   if (UNREACHABLE.includes(status)) return new AppError('offline', NEEDS_CONNECTION, { status })
   if (status === 401)
     return new AppError('refused', 'Your sign-in has ended. Please sign in again.', { status })

@@ -6,10 +6,11 @@ import { settings } from './settings'
 /**
  * Calls a route of the server function.
  * @template Result
- * @param {'POST' | 'PUT'} method @param {string} path @param {object} [body]
+ * @param {'POST' | 'PUT' | 'DELETE'} method @param {string} path @param {object} [body]
+ * @param {{ timeout?: number, signal?: AbortSignal }} [options]
  * @returns {Promise<Result>}
  */
-export async function request(method, path, body = {}) {
+export async function request(method, path, body = {}, options = {}) {
   const token = await idToken()
   try {
     const { default: axios } = await import('axios')
@@ -19,6 +20,7 @@ export async function request(method, path, body = {}) {
       data: toWire(body),
       headers: { Authorization: `Bearer ${token}`, apikey: settings.supabaseAnonKey },
       timeout: REQUEST_TIMEOUT,
+      ...options,
     })
     return /** @type {Result} */ (fromWire(reply.data))
   } catch (error) {

@@ -4,7 +4,8 @@ import { call } from './database'
 
 /**
  * @typedef {{ trip: Trip, segments: Segment[], flightRows: (FlightRow & { segmentId: string })[],
- *   drivers: (Driver & { segmentId: string })[] }} FlatItinerary
+ *   drivers: (Driver & { segmentId: string })[],
+ *   flightStatuses: import('../utils/flightStatus.js').FlightStatus[] }} FlatItinerary
  */
 
 // The database leaves null fields out, which halves a long trip's reply.
@@ -26,8 +27,11 @@ const ABSENT = {
 /** @param {string} name @param {object} args @returns {Promise<Itinerary>} */
 async function callForItinerary(name, args) {
   /** @type {FlatItinerary} */
-  const { trip, segments, flightRows, drivers } = await call(name, args)
-  const flightOf = new Map(flightRows.map(({ segmentId, ...row }) => [segmentId, row]))
+  const { trip, segments, flightRows, drivers, flightStatuses } = await call(name, args)
+  const statusOf = new Map(flightStatuses.map((status) => [status.flightRowId, status]))
+  const flightOf = new Map(
+    flightRows.map(({ segmentId, ...row }) => [segmentId, { ...row, status: statusOf.get(row.id) ?? null }]),
+  )
   const driverOf = new Map(
     drivers.map(({ segmentId, name, phone, vehicle = null }) => [segmentId, { name, phone, vehicle }]),
   )

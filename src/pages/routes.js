@@ -1,4 +1,7 @@
-/** @typedef {{ Trips: undefined, Home: undefined, Account: undefined }} TabRoutes */
+/**
+ * @typedef {Record<'Trips' | 'Proposals' | 'Chat' | 'Alerts' | 'Home' | 'SavedProposals' | 'Invoices' | 'Threads'
+ *   | 'Account', undefined>} TabRoutes
+ */
 
 /**
  * @typedef {{
@@ -9,6 +12,16 @@
  *   TripEditor: { tripId?: string, clientId?: string } | undefined,
  *   SegmentEditor: { tripId: string, segmentId?: string, date?: string },
  *   ClientEditor: { clientId?: string } | undefined,
+ *   FlightStatusEditor: { tripId: string, segmentId: string },
+ *   TripProposals: { tripId: string },
+ *   Proposal: { proposalId: string },
+ *   QuickInvoice: { tripId?: string } | undefined,
+ *   Checkout: { invoiceId: string },
+ *   PaymentMethods: undefined,
+ *   Thread: { threadId?: string, clientId?: string } | undefined,
+ *   AlertList: undefined,
+ *   WidgetsAndWatch: undefined,
+ *   Support: undefined,
  * }} Routes
  */
 

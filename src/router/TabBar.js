@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { settings } from '../api/settings'
+import { Badge, badgedLabel } from '../components/Badge'
 import { Chip } from '../components/Chip'
 import { Icon } from '../components/Icon'
 import { Text } from '../components/Text'
@@ -31,31 +32,48 @@ export function TabBar({ tabs, current, rail, onSelect }) {
         </View>
       )}
       <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>
-        {tabs.map(({ name, title, icon }) => {
-          const selected = name === current
-          const tone = selected ? 'primary' : 'muted'
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => onSelect(name)}
-              style={rail ? [styles.railTab, selected && styles.railSelected] : styles.barTab}
-            >
-              <Icon icon={icon} size={22} tone={tone} />
-              <Text
-                variant={rail ? 'body' : 'caption'}
-                tone={tone}
-                maxFontSizeMultiplier={1.4}
-                style={{ fontWeight: selected ? '600' : '400' }}
-              >
-                {title}
-              </Text>
-            </Touchable>
-          )
-        })}
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            rail={rail}
+            selected={tab.name === current}
+            onSelect={onSelect}
+          />
+        ))}
       </View>
     </View>
+  )
+}
+
+const noBadge = () => 0
+
+/** @param {{ tab: Tab, selected: boolean, rail?: boolean, onSelect: (name: Tab['name']) => void }} props */
+function TabButton({ tab: { name, title, icon, useBadge = noBadge }, selected, rail, onSelect }) {
+  const styles = useStyles()
+  const count = useBadge()
+  const tone = selected ? 'primary' : 'muted'
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgedLabel(title, count)}
+      aria-selected={selected}
+      onPress={() => onSelect(name)}
+      style={rail ? [styles.railTab, selected && styles.railSelected] : styles.barTab}
+    >
+      <View>
+        <Icon icon={icon} size={22} tone={tone} />
+        <Badge count={count} />
+      </View>
+      <Text
+        variant={rail ? 'body' : 'caption'}
+        tone={tone}
+        maxFontSizeMultiplier={1.4}
+        style={{ fontWeight: selected ? '600' : '400' }}
+      >
+        {title}
+      </Text>
+    </Touchable>
   )
 }
 

@@ -1,14 +1,22 @@
+import Bell from 'lucide-react-native/icons/bell'
+import FileText from 'lucide-react-native/icons/file-text'
 import House from 'lucide-react-native/icons/house'
 import Luggage from 'lucide-react-native/icons/luggage'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import User from 'lucide-react-native/icons/user'
 import AdvisorHome from '../pages/AdvisorHome'
 import TripDetail from '../pages/TripDetail'
 import Trips from '../pages/Trips'
+import { useUnreadAlerts } from '../stores/alerts'
+import { useUnreadMessages } from '../stores/chat'
+import { useProposalsToAnswer } from '../stores/proposals'
 import { later } from './later'
 
 /** @import { Routes, TabRoutes } from '../pages/routes' */
 
 /** @typedef {import('../utils/types.js').User['role']} Role */
+/** @typedef {Parameters<typeof later>[0]} LaterName */
 
 /**
  * @template Name
@@ -16,55 +24,77 @@ import { later } from './later'
  * @property {Name} name
  * @property {string} title
  * @property {string} path Its address in a browser, and under the app's scheme.
- * @property {import('react').ComponentType<any>} component
+ * @property {import('react').ComponentType<any>} [component] Given for a first screen. The others are in laterPages.js, by name.
  * @property {Role} [only] Whose page it is, if not everybody's.
  */
 
-/** @typedef {Page<keyof TabRoutes> & { icon: import('../components/Icon').Glyph }} Tab */
+/** @typedef {Page<keyof TabRoutes> & { icon: import('../components/Icon').Glyph, useBadge?: () => number }} Tab */
 
 /** @type {Tab[]} */
 const TABS = [
   { name: 'Trips', title: 'Trips', path: '', only: 'client', icon: Luggage, component: Trips },
   { name: 'Home', title: 'Home', path: '', only: 'advisor', icon: House, component: AdvisorHome },
-  { name: 'Account', title: 'Account', path: 'account', icon: User, component: later('Account') },
+  {
+    name: 'Proposals',
+    title: 'Proposals',
+    path: 'proposals',
+    only: 'client',
+    icon: FileText,
+    useBadge: useProposalsToAnswer,
+  },
+  { name: 'SavedProposals', title: 'Proposals', path: 'proposals', only: 'advisor', icon: FileText },
+  { name: 'Invoices', title: 'Invoices', path: 'invoices', only: 'advisor', icon: ReceiptText },
+  {
+    name: 'Chat',
+    title: 'Chat',
+    path: 'chat',
+    only: 'client',
+    icon: MessageCircle,
+    useBadge: useUnreadMessages,
+  },
+  {
+    name: 'Threads',
+    title: 'Chat',
+    path: 'chat',
+    only: 'advisor',
+    icon: MessageCircle,
+    useBadge: useUnreadMessages,
+  },
+  { name: 'Alerts', title: 'Alerts', path: 'alerts', only: 'client', icon: Bell, useBadge: useUnreadAlerts },
+  { name: 'Account', title: 'Account', path: 'account', icon: User },
 ]
 
 /** @type {Page<keyof Routes>[]} */
 const STACK = [
   { name: 'TripDetail', title: 'Trip', path: 'trips/:tripId', component: TripDetail },
+  { name: 'SegmentDetail', title: 'Booking', path: 'trips/:tripId/segments/:segmentId' },
+  { name: 'TripProposals', title: 'Proposals', path: 'trips/:tripId/proposals' },
+  { name: 'Proposal', title: 'Proposal', path: 'proposals/:proposalId' },
+  { name: 'Checkout', title: 'Checkout', path: 'invoices/:invoiceId' },
+  { name: 'Thread', title: 'Chat', path: 'thread/:threadId?' },
+  { name: 'Support', title: 'Support', path: 'support' },
+  { name: 'SetPassword', title: 'Set password', path: 'account/password' },
+  { name: 'PaymentMethods', title: 'Payment Methods', path: 'account/payment-methods', only: 'client' },
+  { name: 'WidgetsAndWatch', title: 'Widgets and watch', path: 'account/widgets', only: 'client' },
+  { name: 'AlertList', title: 'Alerts', path: 'alerts', only: 'advisor' },
+  { name: 'ClientEditor', title: 'Client', path: 'edit/client/:clientId?', only: 'advisor' },
+  { name: 'TripEditor', title: 'Trip details', path: 'edit/trip/:tripId?', only: 'advisor' },
+  { name: 'SegmentEditor', title: 'Segment', path: 'trips/:tripId/edit/:segmentId?', only: 'advisor' },
   {
-    name: 'SegmentDetail',
-    title: 'Booking',
-    path: 'trips/:tripId/segments/:segmentId',
-    component: later('SegmentDetail'),
-  },
-  { name: 'SetPassword', title: 'Set password', path: 'account/password', component: later('SetPassword') },
-  {
-    name: 'TripEditor',
-    title: 'Trip details',
-    path: 'edit/trip/:tripId?',
+    name: 'FlightStatusEditor',
+    title: 'Flight status',
+    path: 'trips/:tripId/status/:segmentId',
     only: 'advisor',
-    component: later('TripEditor'),
   },
-  {
-    name: 'SegmentEditor',
-    title: 'Segment',
-    path: 'trips/:tripId/edit/:segmentId?',
-    only: 'advisor',
-    component: later('SegmentEditor'),
-  },
-  {
-    name: 'ClientEditor',
-    title: 'Client',
-    path: 'edit/client/:clientId?',
-    only: 'advisor',
-    component: later('ClientEditor'),
-  },
+  { name: 'QuickInvoice', title: 'Quick Invoicing', path: 'edit/invoice', only: 'advisor' },
 ]
 
 /** The role gate: a page that is not listed for a role has no route and no address. @param {Role} role */
 export function pagesFor(role) {
-  /** @param {{ only?: Role }} page */
-  const allowed = ({ only }) => !only || only === role
-  return { tabs: TABS.filter(allowed), stack: STACK.filter(allowed) }
+  /** @template {Page<string>} P @param {P[]} pages */
+  const choose = (pages) =>
+    pages
+      .filter(({ only }) => !only || only === role)
+      .map((page) => ({ ...page, component: page.component ?? later(/** @type {LaterName} */ (page.name)) }))
+  return { tabs: choose(TABS), stack: choose(STACK) }
 }

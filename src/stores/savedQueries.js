@@ -6,7 +6,17 @@ import { removeRecords, writeRecord } from './device'
 /** @import { QueryClient, QueryKey } from '@tanstack/react-query' */
 
 // Only queries whose key starts with one of these are kept on the device, a record each.
-const SAVED = ['trips', 'itinerary', 'clients']
+const SAVED = [
+  'trips',
+  'itinerary',
+  'clients',
+  'proposals',
+  'invoices',
+  'paymentMethods',
+  'alerts',
+  'threads',
+  'messages',
+]
 
 /** By query hash: whether its latest data reached the device. */
 const useSaves = create(() => /** @type {Record<string, boolean>} */ ({}))

@@ -18,6 +18,7 @@ import { startSync } from './sync'
  * @property {Account} account
  * @property {import('@tanstack/react-query').QueryClient} queryClient
  * @property {() => Promise<void>} catchUp
+ * @property {() => Promise<unknown>} beforeSignOut
  * @property {() => void} stop
  */
 
@@ -26,6 +27,24 @@ import { startSync } from './sync'
 export const useSession = create(
   () => /** @type {SessionState} */ ({ started: false, session: null, signInLink: null }),
 )
+
+const SIGN_OUT_WAIT = 3000
+
+/** @type {import('./services').Service[]} */
+let services = []
+
+/** The saved session, or null, for work that a push or the watch has woken. @returns {Promise<Session | null>} */
+export const sessionReady = () =>
+  new Promise((resolve) => {
+    /** @param {SessionState} state */
+    const check = ({ started, session }) => {
+      if (!started) return
+      stopWatching()
+      resolve(session)
+    }
+    const stopWatching = useSession.subscribe(check)
+    check(useSession.getState())
+  })
 
 const signedInUid = () => useSession.getState().session?.account.user.id
 
@@ -59,28 +78,38 @@ function open(account, records) {
   const queryClient = createQueryClient()
   const stopSaving = keepQueriesSaved(queryClient, account.user.id, records)
   const sync = startSync(queryClient, account.user, refreshAccount)
+  const { catchUp } = sync
+  const running = services.map((start) => start({ account, queryClient, records, catchUp }))
+  const beforeSignOut = () => Promise.allSettled(running.map((service) => service.beforeSignOut?.()))
   const stop = () => {
+    for (const service of running) service.stop()
     sync.stop()
     stopSaving()
     queryClient.clear()
   }
-  useSession.setState({ session: { account, queryClient, catchUp: sync.catchUp, stop } })
+  useSession.setState({ session: { account, queryClient, catchUp, beforeSignOut, stop } })
 }
 
-/** Ends the session and removes everything of that person's from the device. */
-async function close() {
+/**
+ * Ends the session and removes that person's records. When it was not their choice, what they have yet
+ * to send is kept for their next sign-in, unless somebody else signs in first.
+ * @param {{ keepUnsent?: boolean }} [options]
+ */
+async function close({ keepUnsent } = {}) {
   const { session } = useSession.getState()
   if (!session) return
   const { id } = session.account.user
   useSession.setState({ session: null })
   session.stop()
   forgetPlace()
-  await removeRecords((key) => key === 'account' || key.startsWith(`${id}/`)).catch(reportError)
+  await removeRecords(
+    (key) => key === 'account' || key.startsWith(keepUnsent ? `${id}/query/` : `${id}/`),
+  ).catch(reportError)
 }
 
 /** Reads the role of whoever Firebase has signed in, and opens their session. */
 export async function enter() {
-  const account = await fetchAccount()
+  const [account, records] = await Promise.all([fetchAccount(), readRecords()])
   if (!account) {
     await auth.signOut()
     throw invalid(UNKNOWN_ACCOUNT, 'email')
@@ -89,17 +118,21 @@ export async function enter() {
   if (id !== auth.currentUid() || id === signedInUid()) return
   close()
   removeRecords((key) => !key.startsWith(`${id}/`)).catch(reportError)
-  open(account, new Map())
+  open(account, records)
   noteAccount(account)
   askToKeep()
 }
 
 export async function signOut() {
+  const farewells = useSession.getState().session?.beforeSignOut()
+  await Promise.race([farewells, new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT))])
   await Promise.all([close(), auth.signOut()])
 }
 
-/** Opens the saved session without waiting for Firebase or the network, then follows Firebase. */
-export async function startSession() {
+/** Opens the saved session without waiting for Firebase or the network, then follows Firebase.
+ * @param {import('./services').Service[]} sessionServices */
+export async function startSession(sessionServices) {
+  services = sessionServices
   const [records] = await Promise.all([
     readRecords(),
     watchSignInLinks((signInLink) => useSession.setState({ signInLink })),
@@ -114,7 +147,7 @@ export async function startSession() {
     const resuming = first
     first = false
     if (uid !== signedInUid()) {
-      await close()
+      await close({ keepUnsent: true })
       // Later sign-ins call `enter` themselves, to show its errors.
       if (uid && resuming) await enter().catch(reportError)
     }

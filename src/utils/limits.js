@@ -6,4 +6,9 @@ export const LIMITS = {
   address: 500,
   contactsPerSegment: 10,
   tripDays: 731,
+  linesPerInvoice: 200,
+  message: 10_000,
+  imageBytes: 10_000_000,
+  question: 1000,
+  questionsPerHour: 60,
 }

@@ -62,6 +62,7 @@
  * @property {string} fare
  * @property {string} departsAt As scheduled.
  * @property {string} arrivesAt As scheduled.
+ * @property {import('./flightStatus.js').FlightStatus | null} status
  */
 
 /**

@@ -36,6 +36,11 @@ language sql immutable set search_path = '' as $$
     when 'address' then 500
     when 'contactsPerSegment' then 10
     when 'tripDays' then 731
+    when 'linesPerInvoice' then 200
+    when 'message' then 10000
+    when 'imageBytes' then 10000000
+    when 'question' then 1000
+    when 'questionsPerHour' then 60
     when 'firstYear' then 2022
     when 'lastYear' then 2031
   end

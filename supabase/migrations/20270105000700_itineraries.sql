@@ -188,6 +188,7 @@ begin
         where f.trip_id = get_itinerary.trip_id and f.segment_id is not null
         order by f.segment_id
       ) flight),
+    'flight_statuses', private.flight_statuses_json(get_itinerary.trip_id),
     'drivers', (
       select coalesce(json_agg(driver), '[]')
       from (

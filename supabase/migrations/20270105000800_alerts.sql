@@ -5,6 +5,9 @@ create table public.alerts (
   text text not null,
   trip_id uuid references public.trips on delete cascade,
   segment_id uuid references public.segments on delete cascade,
+  proposal_id uuid,
+  invoice_id uuid,
+  thread_id uuid,
   read boolean not null default false,
   created_at timestamptz not null default clock_timestamp()
 );
@@ -17,11 +20,24 @@ create policy "one's own" on public.alerts for select to authenticated
   using (user_id = (select private.caller_id()));
 grant select on public.alerts to authenticated, service_role;
 
+create function private.raise_alert(
+  user_id text, kind text, message text, trip_id uuid default null, segment_id uuid default null,
+  proposal_id uuid default null, invoice_id uuid default null, thread_id uuid default null
+) returns void
+language sql set search_path = '' as $$
+  insert into public.alerts (user_id, kind, text, trip_id, segment_id, proposal_id, invoice_id, thread_id)
+  values (user_id, kind, message, trip_id, segment_id, proposal_id, invoice_id, thread_id)
+$$;
+
+create function private.read_thread_alerts(user_id text, thread_id uuid) returns void
+language sql set search_path = '' as $$
+  update public.alerts a set read = true
+  where a.user_id = read_thread_alerts.user_id and a.thread_id = read_thread_alerts.thread_id and not a.read
+$$;
+
 create function private.alert_client(trip public.trips, message text, segment_id uuid default null) returns void
 language sql set search_path = '' as $$
-  insert into public.alerts (user_id, kind, text, trip_id, segment_id)
-  select trip.client_id, 'trip', message, trip.id, segment_id
-  where trip.shared
+  select private.raise_alert(trip.client_id, 'trip', message, trip.id, segment_id) where trip.shared
 $$;
 
 -- Null when the times are as they were.

@@ -28,9 +28,9 @@ test('the migrations apply, and a trip saves, under an owner that is no superuse
       grant create on database ${name} to deployer;
       alter schema public owner to deployer;
       alter publication supabase_realtime owner to deployer;
-      grant usage on schema auth, cron to deployer;
-      grant all on all tables in schema cron to deployer;
-      grant execute on all functions in schema cron to deployer;
+      grant usage on schema auth, cron, net, vault, storage to deployer;
+      grant all on all tables in schema cron, net, vault, storage to deployer;
+      grant execute on all functions in schema cron, net, vault to deployer;
       set local role deployer`)
     for (const migration of migrations) await sql(migration)
     await sql(`
@@ -64,6 +64,9 @@ for (const script of ['scripts/airports.js', 'scripts/timeZones.js']) {
 test('the function’s import map names the versions that the tests run', () => {
   const { dependencies } = JSON.parse(readFileSync(path('../../package.json')))
   const { imports } = JSON.parse(readFileSync(path('../functions/api/deno.json')))
-  for (const [name, target] of Object.entries(imports))
-    assert.equal(target, `npm:${name}@${dependencies[name]}`)
+  for (const [key, target] of Object.entries(imports)) {
+    const name = key.replace(/\/$/, '')
+    const pinned = `${name}@${dependencies[name]}`
+    assert.equal(target, name === key ? `npm:${pinned}` : `npm:/${pinned}/`)
+  }
 })

@@ -1,24 +1,22 @@
+import CreditCard from 'lucide-react-native/icons/credit-card'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import KeyRound from 'lucide-react-native/icons/key-round'
-import LogOut from 'lucide-react-native/icons/log-out'
-import { useState } from 'react'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
+import Watch from 'lucide-react-native/icons/watch'
 import { openOutside } from '../../api/links'
 import { settings } from '../../api/settings'
-import { Button } from '../../components/Button'
 import { Card, Row } from '../../components/Card'
-import { ConfirmDialog } from '../../components/Dialog'
 import { LinkRow } from '../../components/LinkRow'
 import { Screen } from '../../components/Screen'
-import { useOnline } from '../../stores/connection'
-import { signOut, useAccount } from '../../stores/session'
+import { useAccount } from '../../stores/session'
 import { ContactRow } from '../ContactRow'
+import { CommissionSetting } from './CommissionSetting'
 import { PhoneForm } from './PhoneForm'
+import { SignOut } from './SignOut'
 
 /** @param {import('../routes').TabProps} props */
 export default function Account({ navigation }) {
   const { user, advisor } = useAccount()
-  const online = useOnline()
-  const [asking, setAsking] = useState(false)
   return (
     <Screen eyebrow={user.name} title="Account" subtitle={user.email}>
       {advisor && (
@@ -28,7 +26,23 @@ export default function Account({ navigation }) {
         </Card>
       )}
       <PhoneForm user={user} />
+      {user.role === 'advisor' && <CommissionSetting />}
       <Card divided>
+        {user.role === 'client' && (
+          <LinkRow
+            label="Payment Methods"
+            icon={CreditCard}
+            onPress={() => navigation.navigate('PaymentMethods')}
+          />
+        )}
+        {user.role === 'client' && (
+          <LinkRow
+            label="Widgets and watch"
+            icon={Watch}
+            onPress={() => navigation.navigate('WidgetsAndWatch')}
+          />
+        )}
+        <LinkRow label="Support" icon={LifeBuoy} onPress={() => navigation.navigate('Support')} />
         <LinkRow label="Set password" icon={KeyRound} onPress={() => navigation.navigate('SetPassword')} />
         {settings.demo && (
           <LinkRow
@@ -39,22 +53,7 @@ export default function Account({ navigation }) {
           />
         )}
       </Card>
-      <Button
-        kind="secondary"
-        label="Sign out"
-        icon={LogOut}
-        onPress={() => (online ? signOut() : setAsking(true))}
-      />
-      {asking && (
-        <ConfirmDialog
-          title="Sign out with no connection?"
-          message="Your saved trips will leave this device, and you cannot sign in again until you are back online."
-          keepLabel="Stay signed in"
-          confirmLabel="Sign out anyway"
-          onConfirm={signOut}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <SignOut />
     </Screen>
   )
 }

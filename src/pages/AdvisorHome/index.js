@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list'
+import Bell from 'lucide-react-native/icons/bell'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import UserPlus from 'lucide-react-native/icons/user-plus'
 import Users from 'lucide-react-native/icons/users'
 import { useDeferredValue, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button } from '../../components/Button'
+import { Badge, badgedLabel } from '../../components/Badge'
+import { Button, IconButton } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { Freshness } from '../../components/Freshness'
 import { Icon } from '../../components/Icon'
@@ -13,6 +15,7 @@ import { Input } from '../../components/Input'
 import { QueryState } from '../../components/QueryState'
 import { Column, Heading, Screen } from '../../components/Screen'
 import { space, useWide } from '../../components/theme'
+import { useUnreadAlerts } from '../../stores/alerts'
 import { useClients } from '../../stores/clients'
 import { useNow } from '../../stores/clock'
 import { useOnline } from '../../stores/connection'
@@ -25,6 +28,7 @@ import { ClientCard } from './ClientCard'
 export default function AdvisorHome({ navigation }) {
   const clients = useClients()
   const trips = useTrips()
+  const unread = useUnreadAlerts()
   const now = useNow()
   const wide = useWide()
   const online = useOnline()
@@ -62,7 +66,23 @@ export default function AdvisorHome({ navigation }) {
       }
     >
       <Column width="wide" style={styles.top}>
-        <Heading eyebrow={greeting(new Date(now).getHours())} title="Home" aside={wide && actions} />
+        <Heading
+          eyebrow={greeting(new Date(now).getHours())}
+          title="Home"
+          aside={
+            <View style={styles.aside}>
+              <View>
+                <IconButton
+                  label={badgedLabel('Alerts', unread)}
+                  icon={Bell}
+                  onPress={() => navigation.navigate('AlertList')}
+                />
+                <Badge count={unread} style={styles.badge} />
+              </View>
+              {wide && actions}
+            </View>
+          }
+        />
         {!wide && actions}
         <Input
           label="Search clients and trips"
@@ -109,6 +129,8 @@ export default function AdvisorHome({ navigation }) {
 const styles = StyleSheet.create({
   top: { gap: space.md, paddingTop: space.xl, paddingBottom: space.md },
   actions: { flexDirection: 'row', gap: space.sm },
+  aside: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  badge: { top: 5, left: 23 },
   half: { flex: 1 },
   listing: { paddingBottom: space.md },
 })

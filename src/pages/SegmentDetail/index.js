@@ -1,4 +1,5 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Pencil from 'lucide-react-native/icons/pencil'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
@@ -67,6 +68,14 @@ export default function SegmentDetail({ route, navigation }) {
       <PlaceCard segment={segment} />
       <BookingCard segment={segment} state={state} />
       <ContactsCard contacts={segment.contacts} advisor={advisor} />
+      {advisor && (
+        <Button
+          kind="secondary"
+          label="Message your advisor"
+          icon={MessageCircle}
+          onPress={() => navigation.navigate('Thread')}
+        />
+      )}
       <Freshness online={online} now={now} {...freshness} />
     </Screen>
   )

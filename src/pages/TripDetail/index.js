@@ -1,6 +1,9 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import FileText from 'lucide-react-native/icons/file-text'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
+import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { useCallback } from 'react'
 import { Button, IconButton } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
@@ -18,6 +21,8 @@ import { NO_TIME, timeWhereYouLand } from '../../utils/nextUp.js'
 import { tripDates } from '../../utils/trips.js'
 import { dotted } from '../../utils/words.js'
 import { Timeline } from './Timeline'
+import { TripInvoicesNote } from './TripInvoicesNote'
+import { TripProposalsNote } from './TripProposalsNote'
 
 /** @param {import('../routes').PageProps<'TripDetail'>} props */
 export default function TripDetail({ route, navigation }) {
@@ -55,13 +60,32 @@ export default function TripDetail({ route, navigation }) {
       scroll={false}
       onBack={navigation.goBack}
       actions={
-        editable && (
+        <>
           <IconButton
-            label="Edit trip"
-            icon={Pencil}
-            onPress={() => navigation.navigate('TripEditor', { tripId })}
+            label="Proposals for this trip"
+            icon={FileText}
+            onPress={() => navigation.navigate('TripProposals', { tripId })}
           />
-        )
+          {isAdvisor && (
+            <IconButton
+              label="Invoice this trip"
+              icon={ReceiptText}
+              onPress={() => navigation.navigate('QuickInvoice', { tripId })}
+            />
+          )}
+          <IconButton
+            label={isAdvisor ? 'Message the client' : 'Message your advisor'}
+            icon={MessageCircle}
+            onPress={() => navigation.navigate('Thread', isAdvisor ? { clientId: trip.clientId } : undefined)}
+          />
+          {editable && (
+            <IconButton
+              label="Edit trip"
+              icon={Pencil}
+              onPress={() => navigation.navigate('TripEditor', { tripId })}
+            />
+          )}
+        </>
       }
       footer={
         <>
@@ -81,8 +105,12 @@ export default function TripDetail({ route, navigation }) {
         />
         {trip.status === 'cancelled' && <Notice>This trip is cancelled.</Notice>}
         {trip.status === 'draft' && (
-          <Notice tone="muted">Draft. Your client sees this trip once it has a booking.</Notice>
+          <Notice tone="muted">
+            Draft. Your client sees this trip once it has a booking or a sent proposal.
+          </Notice>
         )}
+        <TripProposalsNote tripId={tripId} />
+        <TripInvoicesNote tripId={tripId} />
       </Column>
       {trip.segments.length ? (
         <Timeline

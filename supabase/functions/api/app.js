@@ -1,8 +1,14 @@
 import { Hono } from 'hono'
 import { cors } from 'hono/cors'
+import { requireJobSecret } from './caller.js'
 import { clientRoutes } from './clients.js'
 import { readEnv } from './env.js'
+import { routes as flights } from './flights/index.js'
+import { routes as geocoding } from './geocoding/index.js'
 import { logFailure, Refusal } from './http.js'
+import { routes as payments } from './payments/index.js'
+import { routes as push } from './push/index.js'
+import { routes as support } from './support/index.js'
 
 /** @param {Record<string, string | undefined>} variables */
 export function createApp(variables) {
@@ -11,7 +17,9 @@ export function createApp(variables) {
 
   // Any origin may ask: a caller is known by a bearer token, never by a cookie.
   app.use(cors({ origin: '*', maxAge: 7200 }))
+  app.use('/jobs/*', (c, next) => requireJobSecret(c, env).then(next))
   app.route('/clients', clientRoutes(env))
+  for (const routes of [flights, geocoding, payments, push, support]) app.route('/', routes(env))
 
   app.notFound((c) => c.json({ message: 'There is no such route.' }, 404))
   app.onError((error, c) => {
@@ -20,7 +28,9 @@ export function createApp(variables) {
         ? error
         : new Refusal(500, 'Something went wrong on our side. Please try again.')
     if (refusal.status >= 500) logFailure(error)
-    return c.json({ message: refusal.message, hint: refusal.hint }, refusal.status)
+    // The code tells the app that a provider is down, and not its own connection.
+    const code = refusal.status > 500 ? 'unavailable' : undefined
+    return c.json({ message: refusal.message, hint: refusal.hint, code }, refusal.status)
   })
   return app
 }

@@ -1,6 +1,6 @@
 import { Hono } from 'hono'
 import { createAccounts } from './accounts.js'
-import { asCaller } from './database.js'
+import { requireCaller } from './caller.js'
 import { Refusal } from './http.js'
 
 /** @typedef {import('hono').Context} Context */
@@ -23,21 +23,10 @@ export function clientRoutes(env) {
   const accounts = createAccounts(env)
 
   /** @param {Context} c */
-  async function requireAdvisor(c) {
-    const token = c.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1]
-    if (!token) throw new Refusal(401, 'Please sign in.')
-    const rpc = asCaller(env, token)
-    /** @type {import('../../../src/utils/types.js').Account | null} */
-    const account = await rpc('my_account')
-    if (account?.user.role !== 'advisor') throw new Refusal(403, 'Only an advisor can do this.')
-    return { advisorId: account.user.id, rpc }
-  }
-
-  /** @param {Context} c */
   async function saveClient(c) {
     const body = await c.req.text()
-    const { advisorId } = await requireAdvisor(c)
-    const input = { ...readClient(body), advisorId, id: c.req.param('id') }
+    const { user } = await requireCaller(c, env, 'advisor')
+    const input = { ...readClient(body), advisorId: user.id, id: c.req.param('id') }
     const { person, linkSent } = await accounts.saveAndInvite(input)
     return c.json({ client: person, link_sent: linkSent })
   }
@@ -46,7 +35,7 @@ export function clientRoutes(env) {
     .post('/', saveClient)
     .put('/:id', saveClient)
     .post('/:id/sign-in-link', async (c) => {
-      const { rpc } = await requireAdvisor(c)
+      const { rpc } = await requireCaller(c, env, 'advisor')
       /** @type {import('./accounts.js').Person[]} */
       const clients = await rpc('list_clients')
       const client = clients.find(({ id }) => id === c.req.param('id'))

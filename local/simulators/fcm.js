@@ -1,0 +1,3 @@
+// PENDING
+/** @type {import('./index.js').Simulator} */
+export const fcm = { start: () => ({}) }

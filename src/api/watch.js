@@ -1,0 +1,3 @@
+// PENDING
+/** @param {object} _snapshot */
+export async function sendToWatch(_snapshot) {}

@@ -1,0 +1,4 @@
+// PENDING
+export function CommissionSetting() {
+  return null
+}

@@ -1,0 +1,5 @@
+// PENDING
+/** One compact line under the trip's title, or nothing. @param {{ tripId: string }} _props */
+export function TripInvoicesNote(_props) {
+  return null
+}

@@ -1,0 +1,5 @@
+// PENDING
+export const useUnreadAlerts = () => 0
+
+/** @type {import('./services').Service} */
+export const watchAlerts = () => ({ stop() {} })

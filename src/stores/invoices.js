@@ -1,0 +1,3 @@
+// PENDING
+/** @type {import('./services').Service} */
+export const watchInvoices = () => ({ stop() {} })

@@ -1,0 +1,5 @@
+// PENDING
+export const useProposalsToAnswer = () => 0
+
+/** @type {import('./services').Service} */
+export const watchProposals = () => ({ stop() {} })

@@ -1,0 +1,5 @@
+// PENDING
+/** @type {import('./services').Service} */
+export const registerForPush = () => ({ stop() {} })
+
+export function registerPushHandlers() {}

@@ -1,0 +1,3 @@
+// PENDING
+/** @typedef {{ flightRowId: string }} FlightStatus */
+export {}

@@ -1,0 +1,3 @@
+export const tables = {
+  alerts: { key: 'id', visible: (row, id) => row.user_id === id, readers: ['client', 'otherClient'] },
+}

@@ -1,0 +1,15 @@
+import { ok } from '../fixtures.js'
+
+export const MEMBERS = ['client', 'otherClient', 'advisor', 'otherAdvisor']
+
+/**
+ * Filled in before the tests run: `stack`, each of MEMBERS, and `rivalClient`, who is otherAdvisor's.
+ * `owners` lists the three `{ stack, advisor, client }` that need rows, the main pair first.
+ */
+export const world = {}
+
+export const isOwner = (row, id) => row.client_id === id || row.advisor_id === id
+export const idsOf = (rows) => rows.map(({ id }) => id).sort()
+export const rowsOf = (table, key = 'id') =>
+  ok(world.stack.service.from(table).select().order(key).limit(200))
+export const serverOnly = (args) => ({ args, grantees: ['service_role'], allowed: [] })

@@ -46,8 +46,11 @@ create table public.segments (
   price numeric check (price >= 0),
   currency text not null references public.currencies,
   proposal_id uuid,
+  shared boolean not null default true, -- False until its proposal is sent.
+  on_timeline boolean not null default true, -- False once its proposal has ended unapproved.
   version int not null default 1,
   edited boolean not null default false,
+  check (state = 'proposed' or (shared and on_timeline)),
   foreign key (trip_id, client_id, advisor_id) references public.trips (id, client_id, advisor_id)
     on update cascade on delete cascade
 );
@@ -95,13 +98,16 @@ alter table public.drivers enable row level security;
 
 create policy "its advisor, and its client once shared" on public.trips for select to authenticated
   using (advisor_id = (select private.caller_id()) or (shared and client_id = (select private.caller_id())));
--- A trip is shared in the transaction that books its first segment, so these rows never belong to a draft.
-create policy "the trip's owners" on public.segments for select to authenticated
-  using ((select private.caller_id()) = any (array[client_id, advisor_id]));
-create policy "the trip's owners" on public.flight_rows for select to authenticated
-  using ((select private.caller_id()) = any (array[client_id, advisor_id]));
-create policy "the trip's owners" on public.drivers for select to authenticated
-  using ((select private.caller_id()) = any (array[client_id, advisor_id]));
+-- A trip is shared no later than its first segment.
+create policy "its advisor, and its client once shared" on public.segments for select to authenticated
+  using (advisor_id = (select private.caller_id()) or (shared and client_id = (select private.caller_id())));
+-- As a value rather than `exists`, which the planner may turn into a scan of every segment.
+create policy "whoever sees its segment" on public.flight_rows for select to authenticated
+  using (advisor_id = (select private.caller_id()) or (client_id = (select private.caller_id())
+    and (segment_id is null or (select s.shared from public.segments s where s.id = segment_id))));
+create policy "whoever sees its segment" on public.drivers for select to authenticated
+  using (advisor_id = (select private.caller_id()) or (client_id = (select private.caller_id())
+    and (select s.shared from public.segments s where s.id = segment_id)));
 
 -- Devices watch `revision` alone, so triggers raise it, whoever writes: once a transaction.
 create function private.raise_revision() returns trigger
@@ -173,9 +179,26 @@ begin
           s.contacts, s.confirmation_no, s.address, s.drop_off_address, s.lat, s.lng, s.notes, s.price::text,
           s.currency, s.proposal_id, s.version
         from public.segments s
-        where s.trip_id = get_itinerary.trip_id
+        where s.trip_id = get_itinerary.trip_id and s.on_timeline
         order by s.start_at, s.id
       ) segment),
+    'open_proposals', (
+      select coalesce(json_agg(proposal), '[]')
+      from (
+        select p.id, p.title, p.state, p.currency, p.total::text, p.expires_at
+        from public.proposals p
+        where p.trip_id = get_itinerary.trip_id and p.closed_at is null
+        order by p.created_at, p.id
+      ) proposal),
+    'advisor_only', (
+      select coalesce(json_agg(extra), '[]')
+      from (
+        select c.segment_id, c.amount::text as commission
+        from public.segments s
+        join public.segment_commissions c on c.segment_id = s.id
+        where s.trip_id = get_itinerary.trip_id and trip ->> 'advisor_id' = (select private.caller_id())
+        order by c.segment_id
+      ) extra),
     'flight_rows', (
       select coalesce(json_agg(flight), '[]')
       from (

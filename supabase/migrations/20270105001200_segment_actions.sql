@@ -21,6 +21,8 @@ begin
   segment.client_id := trip.client_id;
   segment.advisor_id := trip.advisor_id;
   segment.state := 'booked';
+  segment.shared := true;
+  segment.on_timeline := true;
   segment.version := 1;
   segment.edited := false;
   insert into public.segments select segment.* on conflict do nothing;

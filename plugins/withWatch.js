@@ -1,0 +1,43 @@
+import targetsPlugin from '@bacons/apple-targets/app.plugin.js'
+import { withXcodeProjectBeta } from '@bacons/apple-targets/build/with-bacons-xcode.js'
+
+/** @import { PBXFileSystemSynchronizedRootGroup as Folder, PBXNativeTarget } from '@bacons/xcode' */
+
+const WATCH_APP = 'ItineraryWatch'
+const COMPLICATIONS = 'ItineraryComplications'
+const CORE = '../targets/WatchCore/Sources/WatchCore'
+const NEWSREADER = '../node_modules/@expo-google-fonts/newsreader/400Regular/Newsreader_400Regular.ttf'
+
+/**
+ * Adds the watch app and its complications from targets/, and compiles WatchCore's sources into both.
+ * The library's own `_shared` folder would put them in the phone app too. It makes targets in the order
+ * of their folders' names, and the complications must follow the app that embeds them.
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+const withWatch = (config) => {
+  // Mods run in reverse, so this one finds the targets made.
+  config = withXcodeProjectBeta(config, (mod) => {
+    // The library has its own copy of the project's classes, which TypeScript keeps apart.
+    const project = /** @type {import('@bacons/xcode').XcodeProject} */ (
+      /** @type {unknown} */ (mod.modResults)
+    )
+    const { mainGroup, targets } = project.rootObject.props
+    const [app, complications] = [WATCH_APP, COMPLICATIONS].map((name) => {
+      const target = targets.find(({ props }) => props.name === name)
+      if (!target) throw new Error(`targets/ made no target named ${name}.`)
+      return /** @type {PBXNativeTarget} */ (target)
+    })
+
+    const core = /** @type {Folder} */ (
+      project.createModel({ isa: 'PBXFileSystemSynchronizedRootGroup', path: CORE, sourceTree: '<group>' })
+    )
+    mainGroup.props.children.push(core)
+    for (const target of [app, complications]) target.props.fileSystemSynchronizedGroups?.push(core)
+
+    app.getResourcesBuildPhase().createFile({ fileRef: mainGroup.createFile({ path: NEWSREADER }) })
+    return mod
+  })
+  return targetsPlugin(config, {})
+}
+
+export default withWatch

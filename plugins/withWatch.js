@@ -1,4 +1,4 @@
-import targetsPlugin from '@bacons/apple-targets/app.plugin.js'
+import plugins from 'expo/config-plugins.js'
 import { withXcodeProjectBeta } from '@bacons/apple-targets/build/with-bacons-xcode.js'
 
 /** @import { PBXFileSystemSynchronizedRootGroup as Folder, PBXNativeTarget } from '@bacons/xcode' */
@@ -37,7 +37,7 @@ const withWatch = (config) => {
     app.getResourcesBuildPhase().createFile({ fileRef: mainGroup.createFile({ path: NEWSREADER }) })
     return mod
   })
-  return targetsPlugin(config, {})
+  return plugins.withPlugins(config, ['@bacons/apple-targets'])
 }
 
 export default withWatch

@@ -1,6 +1,6 @@
 import { CURRENCIES, SYMBOLS, currencyOf, isMarkOf } from './currencies.js'
 import { invalid } from './errors.js'
-import { plainText, quoted } from './typedText.js'
+import { isBlank, plainText, quoted } from './typedText.js'
 
 // With three decimals this is 15 digits, which is as many as survive a trip through a JSON number.
 const MAX_WHOLE_DIGITS = 12
@@ -94,4 +94,38 @@ export function formatAmount(amount, currency) {
 export function amountToText(amount, currency) {
   const figure = formatFigure(amount, currency)
   return /^[1-9]\d{0,2}\.\d{3}$/.test(figure) ? `${figure}0` : figure
+}
+
+/** @param {string} amount @param {number} places */
+function toMinorUnits(amount, places) {
+  const [whole, fraction = ''] = amount.split('.')
+  return BigInt(whole + fraction.padEnd(places, '0').slice(0, places))
+}
+
+/** Exact, for showing. What is billed is summed by the database. @param {string[]} amounts @param {string} currency */
+export function sumAmounts(amounts, currency) {
+  const { places } = currencyOf(currency)
+  const sum = amounts.reduce((total, amount) => total + toMinorUnits(amount, places), BigInt(0))
+  const digits = String(sum < 0 ? -sum : sum).padStart(places + 1, '0')
+  const point = digits.length - places
+  const sign = sum < 0 ? '-' : ''
+  return toDecimal({ whole: sign + digits.slice(0, point), fraction: digits.slice(point) }, places)
+}
+
+/** @param {string} amount @param {string} less Not negative. @param {string} currency */
+export const subtractAmounts = (amount, less, currency) => sumAmounts([amount, `-${less}`], currency)
+
+/**
+ * @param {string | undefined} text
+ * @param {string | null | undefined} price Null when there is none, and undefined while it cannot be read.
+ * @param {string} currency
+ * @returns {string | null} Null when blank.
+ */
+export function readCommission(text, price, currency) {
+  if (!text || isBlank(text)) return null
+  const commission = parseAmount(text, currency)
+  if (price !== undefined && subtractAmounts(price ?? '0', commission, currency).startsWith('-')) {
+    throw invalid('The commission is part of the price, so it cannot be more.')
+  }
+  return commission
 }

@@ -79,3 +79,26 @@ begin
     destination = flight.destination, cabin = flight.cabin, fare = flight.fare,
     departs_at = flight.departs_at, arrives_at = flight.arrives_at;
 end $$;
+
+-- Null when there is none. A commission is part of the price, so it cannot exceed it.
+create function private.read_commission(input text, price numeric, currency public.currencies, field text)
+returns numeric
+language plpgsql set search_path = '' as $$
+declare
+  commission numeric := private.read_amount(input, currency, field);
+begin
+  if commission > coalesce(price, 0) then
+    perform private.refuse(400, 'The commission is part of the price, so it cannot be more.', field);
+  end if;
+  return commission;
+end $$;
+
+-- "€18,440.00" or "CHF 1,250.00", as formatAmount in src/utils/money.js writes it.
+create function private.format_amount(amount numeric, currency text) returns text
+language sql stable set search_path = '' as $$
+  select coalesce(
+      '{"EUR": "€", "GBP": "£", "USD": "$", "JPY": "¥", "INR": "₹", "KRW": "₩", "THB": "฿", "ILS": "₪"}'::json ->> code,
+      code || U&'\00A0')
+    || to_char(amount, 'FM999,999,999,999,990' || rtrim('.' || repeat('0', places), '.'))
+  from public.currencies where code = currency
+$$;

@@ -8,6 +8,7 @@ import { Button } from '../Button'
 import { Card } from '../Card'
 import { AmountField } from '../form/AmountField'
 import { ChoiceField } from '../form/ChoiceField'
+import { CommissionField } from '../form/CommissionField'
 import { FieldRow } from '../form/layout'
 import { DateField, OccurrenceField, TimeField } from '../form/MomentFields'
 import { AirportField } from '../form/PlaceFields'
@@ -22,6 +23,7 @@ import { FlightCode } from './FlightCode'
  * @property {string} from Settles a date typed with no year.
  * @property {string} near Where the date picker opens.
  * @property {boolean} [withTimes]
+ * @property {boolean} [withCommission]
  */
 
 const CABIN_CHOICES = CABINS.map((value) => ({ value, label: capitalise(value) }))
@@ -58,8 +60,9 @@ function FlightTimes({ name, leg, from, near }) {
   )
 }
 
-/** @param {SharedProps & { leg: LegValues, index: number, onRemove?: () => void }} props */
-export function FlightRow({ leg, index, onRemove, searchAirports, from, near, withTimes = true }) {
+/** @param {SharedProps & { leg: LegValues, index: number, choosesCurrency: boolean, onRemove?: () => void }} props */
+export function FlightRow({ leg, index, choosesCurrency, onRemove, ...shared }) {
+  const { searchAirports, from, near, withTimes = true, withCommission } = shared
   const name = `legs[${index}]`
   const title = `Flight ${index + 1}`
   return (
@@ -75,7 +78,8 @@ export function FlightRow({ leg, index, onRemove, searchAirports, from, near, wi
         </FieldRow>
         {withTimes && <FlightTimes name={name} leg={leg} from={from} near={near} />}
         <ChoiceField name={`${name}.cabin`} label="Cabin" choices={CABIN_CHOICES} />
-        <AmountField name={`${name}.fare`} label="Fare" choosesCurrency={index === 0} />
+        <AmountField name={`${name}.fare`} label="Fare" choosesCurrency={choosesCurrency} />
+        <CommissionField name={`${name}.commission`} hidden={!withCommission} />
         {onRemove && <Button kind="quiet" label={`Remove flight ${index + 1}`} onPress={onRemove} />}
       </Card>
     </View>

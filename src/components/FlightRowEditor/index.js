@@ -1,19 +1,21 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useForm } from 'react-final-form'
-import { connectingLeg } from '../../utils/flightLeg.js'
+import { blankLeg, connectingLeg } from '../../utils/flightLeg.js'
 import { Button } from '../Button'
 import { useValues } from '../form/useFormField'
 import { FlightRow } from './FlightRow'
 
 /**
- * Edits the form's `legs`, with fares in its `currency`. An invoice sets `withTimes` to false.
- * @param {import('./FlightRow').SharedProps & { newId: () => string }} props
+ * Edits the form's `legs`, with fares in its `currency`. An invoice sets `withTimes` to false, and
+ * `optional`: it may have no flight, so it chooses the currency itself.
+ * @param {import('./FlightRow').SharedProps & { newId: () => string, optional?: boolean }} props
  */
-export function FlightRowEditor({ newId, ...shared }) {
+export function FlightRowEditor({ newId, optional, ...shared }) {
   const form = useForm()
   const { legs } = /** @type {{ legs: import('../../utils/flightLeg.js').LegValues[] }} */ (useValues())
+  const last = legs.at(-1)
   const addLeg = () =>
-    form.change('legs', [...legs, connectingLeg(legs[legs.length - 1], newId(), shared.from)])
+    form.change('legs', [...legs, last ? connectingLeg(last, newId(), shared.from) : blankLeg(newId())])
   return (
     <>
       {legs.map((leg, index) => (
@@ -22,8 +24,9 @@ export function FlightRowEditor({ newId, ...shared }) {
           key={leg.id}
           leg={leg}
           index={index}
+          choosesCurrency={!optional && index === 0}
           onRemove={
-            index
+            optional || index
               ? () =>
                   form.change(
                     'legs',
@@ -33,7 +36,12 @@ export function FlightRowEditor({ newId, ...shared }) {
           }
         />
       ))}
-      <Button kind="secondary" icon={Plus} label="Add a connecting flight" onPress={addLeg} />
+      <Button
+        kind="secondary"
+        icon={Plus}
+        label={last ? 'Add a connecting flight' : 'Add a flight'}
+        onPress={addLeg}
+      />
     </>
   )
 }

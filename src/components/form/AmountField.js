@@ -9,7 +9,7 @@ import { LITERAL, TextField } from './TextField'
 import { useFormField, useValues } from './useFormField'
 
 /** @param {{ name: string }} props */
-function CurrencyField({ name }) {
+export function CurrencyField({ name }) {
   const field = useFormField(name)
   return (
     <SearchField

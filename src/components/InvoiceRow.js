@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native'
+import { balanceOf, invoiceStatus, isDue, isZero } from '../utils/invoices.js'
+import { formatAmount } from '../utils/money.js'
+import { dotted } from '../utils/words.js'
+import { Chip } from './Chip'
+import { Text } from './Text'
+import { space } from './theme'
+import { Touchable } from './Touchable'
+
+/** @import { InvoiceSummary } from '../utils/invoices.js' */
+
+/** Unlike a booking, an invoice has no place, so its date is the device's. @param {InvoiceSummary} invoice */
+export function issuedOn({ createdAt }) {
+  const [, month, day, year] = new Date(createdAt).toDateString().split(' ')
+  return `${Number(day)} ${month} ${year}`
+}
+
+/** An invoice in a list, leading to Checkout. @param {{ invoice: InvoiceSummary, forAdvisor?: boolean, onPress: () => unknown }} props */
+export function InvoiceRow({ invoice, forAdvisor, onPress }) {
+  const { number, tripTitle, clientName, total, currency, amountPaid, outdated, state } = invoice
+  const isPartPaid = isDue(invoice) && !isZero(amountPaid)
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <View style={styles.about}>
+        <Text variant="strong" numberOfLines={2}>
+          {forAdvisor ? clientName : tripTitle}
+        </Text>
+        {forAdvisor && <Text numberOfLines={1}>{tripTitle}</Text>}
+        <Text variant="small" figures>
+          {dotted(`Invoice ${number}`, issuedOn(invoice))}
+        </Text>
+      </View>
+      <View style={styles.standing}>
+        <Text figures tone={state === 'void' ? 'muted' : 'text'}>
+          {formatAmount(total, currency)}
+        </Text>
+        <Chip {...invoiceStatus(invoice)} />
+        {isPartPaid && (
+          <Text variant="small" figures>
+            {formatAmount(balanceOf(invoice), currency)} to pay
+          </Text>
+        )}
+        {forAdvisor && outdated && isDue(invoice) && (
+          <Text variant="small" tone="danger">
+            Out of date
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
+  about: { flex: 1, gap: 2 },
+  standing: { alignItems: 'flex-end', gap: space.xs },
+})

@@ -1,0 +1,138 @@
+import { asServer } from '../database.js'
+import { createMollie, MollieRefusal } from './mollie.js'
+import { readMandate, readPayment } from './readings.js'
+
+/** @import { MolliePayment } from './mollie.js' */
+
+/**
+ * A payment as the database hands it to the server. `step` says what to do if Mollie's id is not known.
+ * @typedef {object} Attempt
+ * @property {string} id
+ * @property {string | null} started_by
+ * @property {string} state
+ * @property {string} amount
+ * @property {string} currency
+ * @property {string} created_at
+ * @property {string | null} provider_ref
+ * @property {string} description
+ * @property {string} return_url
+ * @property {'oneoff' | 'first' | 'recurring'} sequence
+ * @property {string | null} mandate_ref
+ * @property {{ id: string, provider_ref: string | null, name: string, email: string } | null} customer
+ * @property {'send' | 'look' | 'give_up' | 'none'} step
+ */
+
+/** Allows for Mollie's clock being behind the database's. */
+const CLOCK_MARGIN = 10 * 60_000
+
+/**
+ * Brings our record of a payment into line with Mollie's. Pay, the re-poll, the webhook and the job all
+ * come through here, in any order and any number of times.
+ * @param {import('../env.js').Env} env
+ */
+export function createSettlement(env) {
+  const rpc = asServer(env)
+  const mollie = createMollie(env)
+  // Mollie refuses a webhook that it cannot reach. Without one, polling settles every payment.
+  const webhookUrl =
+    env.MOLLIE_WEBHOOK_URL ||
+    (env.SUPABASE_URL.startsWith('https:')
+      ? `${env.SUPABASE_URL}/functions/v1/api/webhooks/mollie`
+      : undefined)
+
+  /** @param {unknown} id @returns {Promise<Attempt | null>} */
+  const attemptOf = (id) => rpc('get_payment_attempt', { payment_id: id })
+
+  /** @param {Attempt} attempt */
+  async function syncMethods({ customer }) {
+    if (!customer?.provider_ref) return
+    const mandates = await mollie.mandatesOf(customer.provider_ref)
+    await rpc('save_payment_methods', {
+      customer_id: customer.id,
+      mandates: mandates?.map(readMandate) ?? null,
+    })
+  }
+
+  /** @param {Attempt} attempt @param {MolliePayment} payment @param {Date} askedAt */
+  async function record(attempt, payment, askedAt) {
+    const savedOne = attempt.sequence === 'first' && payment.status === 'paid'
+    const mayHaveLostOne = attempt.sequence === 'recurring' && payment.status === 'failed'
+    // Before the payment, so that a failure here is met again by the next poll.
+    if (attempt.state !== payment.status && (savedOne || mayHaveLostOne)) await syncMethods(attempt)
+    await rpc('record_payment', { payment_id: attempt.id, seen: readPayment(payment), asked_at: askedAt })
+  }
+
+  /** @param {Attempt} attempt @returns {Promise<string | undefined>} */
+  async function customerRefFor({ id, customer }) {
+    if (!customer || customer.provider_ref) return customer?.provider_ref ?? undefined
+    const made = await mollie.createCustomer({ name: customer.name, email: customer.email }, `customer-${id}`)
+    return rpc('save_customer', { customer_id: customer.id, provider_ref: made.id })
+  }
+
+  /** Every send of one attempt has the same key and body, so Mollie makes one payment. @param {Attempt} attempt */
+  async function send(attempt) {
+    const { id, currency, amount, description, sequence } = attempt
+    return mollie.createPayment(id, {
+      amount: { currency, value: amount },
+      description,
+      webhookUrl,
+      sequenceType: sequence,
+      customerId: await customerRefFor(attempt),
+      ...(sequence === 'recurring'
+        ? { mandateId: attempt.mandate_ref }
+        : { redirectUrl: attempt.return_url }),
+      // Only a card can be saved for nothing.
+      ...(Number(amount) === 0 && { method: 'creditcard' }),
+    })
+  }
+
+  /** @param {Attempt} attempt @param {string} reason */
+  const abandon = ({ id }, reason) => rpc('abandon_payment', { payment_id: id, reason })
+
+  /** @param {Attempt} attempt @param {boolean} isNew */
+  async function findOrSend(attempt, isNew) {
+    const since = Date.parse(attempt.created_at) - CLOCK_MARGIN
+    const found = isNew ? undefined : await mollie.findPayment(attempt.id, since)
+    if (found) return found
+    if (attempt.step === 'give_up') await abandon(attempt, 'The payment provider could not be reached')
+    if (attempt.step !== 'send') return undefined
+    try {
+      return await send(attempt)
+    } catch (error) {
+      if (!(error instanceof MollieRefusal)) throw error
+      await syncMethods(attempt)
+      await abandon(attempt, error.message)
+      return undefined
+    }
+  }
+
+  return {
+    rpc,
+    mollie,
+    attemptOf,
+
+    /**
+     * @param {Attempt} attempt @param {boolean} [isNew] True if it was recorded by this very request.
+     * @returns {Promise<string | undefined>} The hosted checkout's address, while it is open.
+     */
+    async settle(attempt, isNew = false) {
+      if (attempt.step === 'none' && !attempt.provider_ref) return undefined
+      const askedAt = new Date()
+      const payment = attempt.provider_ref
+        ? await mollie.getPayment(attempt.provider_ref)
+        : await findOrSend(attempt, isNew)
+      if (!payment) return undefined
+      await record(attempt, payment, askedAt)
+      return payment.status === 'open' ? payment._links.checkout?.href : undefined
+    },
+
+    /** The metadata names our payment, so this works before Mollie's id has been stored. @param {string} providerRef */
+    async settleByRef(providerRef) {
+      const askedAt = new Date()
+      const payment = await mollie.getPayment(providerRef)
+      const id = payment?.metadata?.paymentId
+      const attempt = typeof id === 'string' && (await attemptOf(id))
+      if (payment && attempt) await record(attempt, payment, askedAt)
+    },
+  }
+}

@@ -1,7 +1,7 @@
 import { importPKCS8, SignJWT } from 'jose'
 import { http } from './http.js'
 
-const SCOPE = 'https://www.googleapis.com/auth/identitytoolkit'
+const SCOPES = 'https://www.googleapis.com/auth/'
 const RENEW_EARLY_SECONDS = 60
 
 /** @param {string} json @returns {Record<'project_id' | 'client_email' | 'private_key' | 'token_uri', string>} */
@@ -14,14 +14,15 @@ function readKey(json) {
   }
 }
 
-/** A Google service account, which keeps its OAuth token until it is about to lapse. @param {string} json */
-export function createServiceAccount(json) {
+/** A Google service account, which keeps its OAuth token until it is about to lapse.
+ * @param {string} json @param {'identitytoolkit' | 'firebase.messaging'} [scope] */
+export function createServiceAccount(json, scope = 'identitytoolkit') {
   const key = readKey(json)
   let held = { token: '', until: 0 }
 
   async function accessToken() {
     if (Date.now() < held.until) return held.token
-    const assertion = await new SignJWT({ scope: SCOPE })
+    const assertion = await new SignJWT({ scope: SCOPES + scope })
       .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
       .setIssuer(key.client_email)
       .setAudience(key.token_uri)
@@ -34,5 +35,10 @@ export function createServiceAccount(json) {
     return held.token
   }
 
-  return { projectId: key.project_id, accessToken }
+  /** For when Google refuses a token before its time. */
+  function forgetToken() {
+    held = { token: '', until: 0 }
+  }
+
+  return { projectId: key.project_id, accessToken, forgetToken }
 }

@@ -28,7 +28,7 @@ const zones = [
 const TESTS = ['**/*.test.js', '**/testing/**']
 
 export default defineConfig([
-  globalIgnores(['android', 'ios', 'dist', '.data', '.expo', 'test-results', 'playwright-report']),
+  globalIgnores(['android', 'ios', 'dist', 'web', '.data', '.expo', 'test-results', 'playwright-report']),
   expo,
   {
     languageOptions: { globals: globals.node },

@@ -1,3 +1,4 @@
+const { join } = require('node:path')
 const { getSentryExpoConfig } = require('@sentry/react-native/metro')
 
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false, includeWebFeedback: false })
@@ -9,7 +10,18 @@ config.transformer.getTransformOptions = async () => ({
 
 config.resolver.blockList = [
   config.resolver.blockList ?? [],
-  new RegExp(`^${__dirname.replace(/\W/g, '\\$&')}/(\\.data|dist|test-results)/`),
+  new RegExp(`^${__dirname.replace(/\W/g, '\\$&')}/(\\.data|dist|web|test-results)/`),
 ].flat()
+
+// Only hot reload and the local stack's own build can reach an emulator.
+const DEMO = join(__dirname, 'src/api/demo.js')
+const resolveRequest = config.resolver.resolveRequest
+config.resolver.resolveRequest = (context, name, platform) => {
+  const found = (resolveRequest ?? context.resolveRequest)(context, name, platform)
+  const isRelease = !context.dev && !process.env.DEMO_BUILD
+  return isRelease && found.filePath === DEMO
+    ? { ...found, filePath: DEMO.replace(/js$/, 'release.js') }
+    : found
+}
 
 module.exports = config

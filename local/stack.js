@@ -45,7 +45,6 @@ const defaultSettings = (url) => ({
   supabaseAnonKey: ANON_KEY,
   firebase: { apiKey: API_KEY, projectId: PROJECT_ID },
   authEmulatorUrl: url,
-  demo: true,
 })
 
 /**

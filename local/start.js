@@ -1,12 +1,19 @@
+import { existsSync } from 'node:fs'
+import { fileURLToPath } from 'node:url'
 import { StartError } from './errors.js'
 import { optionsFromEnv } from './options.js'
 
 const SHUTDOWN_DEADLINE_MS = 5000
 
+/** @param {string} name */
+const pathOf = (name) => fileURLToPath(new URL(`../${name}`, import.meta.url))
+
 async function start() {
   const options = optionsFromEnv()
   // These take a moment to load, so the first line is printed before them.
   const { startStack } = await import('./stack.js')
+  // An installed package has the built app and not its sources.
+  if (!existsSync(pathOf('App.js'))) return startStack({ ...options, webDir: pathOf('web') })
   const { ensureWebBuild } = await import('../scripts/web/build.js')
   return startStack({ ...options, webDir: () => ensureWebBuild(options) })
 }

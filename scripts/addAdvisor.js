@@ -1,18 +1,17 @@
-// Creates an advisor on the hosted project that the environment or .env names, or else on the local stack.
-import { existsSync, readFileSync } from 'node:fs'
+// Creates an advisor on the hosted project that the environment or .env.production names, or else on the local stack.
+import { existsSync } from 'node:fs'
 import { join } from 'node:path'
-import { parseArgs, parseEnv } from 'node:util'
+import { parseArgs } from 'node:util'
+import { optionsFromEnv } from '../local/options.js'
 import { parseEmail } from '../src/utils/email.js'
 import { parsePhone } from '../src/utils/phone.js'
 import { createAccounts } from '../supabase/functions/api/accounts.js'
 import { readEnv } from '../supabase/functions/api/env.js'
 import { describeFailure } from '../supabase/functions/api/http.js'
+import { productionVariables, readEnvFile } from './release/variables.js'
 
 const USAGE =
   'Usage: npm run add-advisor -- --name "Ada Lovelace" --email ada@example.com [--phone +442079460123]'
-
-/** @param {string} path */
-const readEnvFile = (path) => /** @type {Record<string, string>} */ (parseEnv(readFileSync(path, 'utf8')))
 
 function readArguments() {
   const text = /** @type {const} */ ({ type: 'string' })
@@ -22,9 +21,9 @@ function readArguments() {
 }
 
 function findProject() {
-  const variables = { ...(existsSync('.env') ? readEnvFile('.env') : {}), ...process.env }
+  const variables = productionVariables()
   if (variables.SUPABASE_URL) return { env: readEnv(variables), isLocal: false }
-  const path = join(variables.DATA_DIR || '.data', 'server.env')
+  const path = join(optionsFromEnv().dataDir, 'server.env')
   if (!existsSync(path)) {
     throw new Error(
       `No local stack is running (${path} is missing). Run npm start, or name a hosted project as docs/deployment.md shows.`,

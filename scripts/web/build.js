@@ -44,8 +44,8 @@ function sourceFingerprint() {
   return hash.digest('hex').slice(0, 12)
 }
 
-/** @param {string} folder */
-const exportApp = (folder) =>
+/** @param {string} folder @param {boolean} release */
+const exportApp = (folder, release) =>
   promisify(execFile)(
     process.execPath,
     [join(ROOT, 'node_modules/expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
@@ -54,6 +54,7 @@ const exportApp = (folder) =>
       env: {
         ...process.env,
         NODE_ENV: 'production',
+        DEMO_BUILD: release ? '' : '1',
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_DOTENV: '1',
@@ -71,12 +72,12 @@ function removeOldBuilds() {
 }
 
 /**
- * Builds the web app, unless these sources have been built already.
- * @param {{ onProgress?: (message: string) => void }} [options]
+ * Builds the web app, unless these sources have been built already. A `release` cannot use the local stack's sign-in.
+ * @param {{ release?: boolean, onProgress?: (message: string) => void }} [options]
  * @returns {Promise<string>} The build's folder.
  */
-export async function ensureWebBuild({ onProgress } = {}) {
-  const webDir = join(BUILDS, sourceFingerprint())
+export async function ensureWebBuild({ release = false, onProgress } = {}) {
+  const webDir = join(BUILDS, `${release ? 'release' : 'demo'}-${sourceFingerprint()}`)
   if (existsSync(webDir)) return webDir
   onProgress?.('Building the app, which takes a minute or two the first time')
   mkdirSync(BUILDS, { recursive: true })
@@ -84,7 +85,7 @@ export async function ensureWebBuild({ onProgress } = {}) {
   const draft = mkdtempSync(join(BUILDS, 'unfinished-'))
   try {
     // Started before any await, so that it runs beside whatever else the caller is starting.
-    const exporting = exportApp(draft)
+    const exporting = exportApp(draft, release)
     process.once('exit', () => exporting.child.kill())
     await exporting
     await finishBuild(draft)

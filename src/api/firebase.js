@@ -1,8 +1,8 @@
 import { connectAuthEmulator, getAuth } from '@react-native-firebase/auth'
-import { settings } from './settings'
+import { demo } from './demo'
 
 const auth = getAuth()
-if (settings.authEmulatorUrl) connectAuthEmulator(auth, settings.authEmulatorUrl, { disableWarnings: true })
+if (demo) connectAuthEmulator(auth, demo.authEmulatorUrl, { disableWarnings: true })
 
 export { auth }
 export {

@@ -1,10 +1,11 @@
 import { initializeApp } from 'firebase/app'
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth'
+import { demo } from './demo'
 import { settings } from './settings'
 
 // React Native Firebase's own web fallback forgets the session on reload.
 export const auth = initializeAuth(initializeApp(settings.firebase), { persistence: browserLocalPersistence })
-if (settings.authEmulatorUrl) connectAuthEmulator(auth, settings.authEmulatorUrl, { disableWarnings: true })
+if (demo) connectAuthEmulator(auth, demo.authEmulatorUrl, { disableWarnings: true })
 
 export {
   getIdToken,

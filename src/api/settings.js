@@ -8,8 +8,7 @@ import { embeddedSettings } from './embeddedSettings'
  * @property {string} supabaseAnonKey
  * @property {{ apiKey: string, projectId: string, linkDomain?: string }} firebase
  * @property {string} [appId] The phone app's bundle id and package name.
- * @property {string} [authEmulatorUrl]
- * @property {boolean} [demo] True while the services behind the app are simulators.
+ * @property {string} [authEmulatorUrl] Read by the local stack's builds alone.
  * @property {string} [sentryDsn]
  * @property {string} [bugsnagApiKey]
  * @property {string} [bugsnagEndpoint]

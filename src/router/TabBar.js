@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { settings } from '../api/settings'
+import { demo } from '../api/demo'
 import { Badge, badgedLabel } from '../components/Badge'
 import { Chip } from '../components/Chip'
 import { Icon } from '../components/Icon'
@@ -28,7 +28,7 @@ export function TabBar({ tabs, current, rail, onSelect }) {
       {rail && (
         <View style={styles.brand}>
           <Text variant="heading">Itinerary</Text>
-          {settings.demo && <Chip label="Demo" tone="accent" />}
+          {demo && <Chip label="Demo" tone="accent" />}
         </View>
       )}
       <View role="tablist" style={rail ? styles.railTabs : styles.barTabs}>

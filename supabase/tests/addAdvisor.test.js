@@ -43,9 +43,9 @@ test('finds the local stack by DATA_DIR', async () => {
   assert.equal((await run(named(newEmail()), { cwd: emptyFolder(), env: { DATA_DIR: dataDir } })).code, 0)
 })
 
-test('uses the project that the environment or .env names', async () => {
+test('uses the project that the environment or .env.production names', async () => {
   const withFile = emptyFolder()
-  writeFileSync(join(withFile, '.env'), readFileSync(join(dataDir, 'server.env')))
+  writeFileSync(join(withFile, '.env.production'), readFileSync(join(dataDir, 'server.env')))
   for (const options of [{ cwd: emptyFolder(), env: stack.env }, { cwd: withFile }]) {
     const email = newEmail()
     const { stdout } = await run(named(email), options)

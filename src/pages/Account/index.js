@@ -1,15 +1,14 @@
 import CreditCard from 'lucide-react-native/icons/credit-card'
-import FlaskConical from 'lucide-react-native/icons/flask-conical'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import Watch from 'lucide-react-native/icons/watch'
-import { openOutside } from '../../api/links'
-import { settings } from '../../api/settings'
+import { demo } from '../../api/demo'
 import { Card, Row } from '../../components/Card'
 import { LinkRow } from '../../components/LinkRow'
 import { Screen } from '../../components/Screen'
 import { useAccount } from '../../stores/session'
 import { ContactRow } from '../ContactRow'
+import { DemoLink } from '../DemoLink'
 import { CommissionSetting } from './CommissionSetting'
 import { PhoneForm } from './PhoneForm'
 import { SignOut } from './SignOut'
@@ -44,14 +43,7 @@ export default function Account({ navigation }) {
         )}
         <LinkRow label="Support" icon={LifeBuoy} onPress={() => navigation.navigate('Support')} />
         <LinkRow label="Set password" icon={KeyRound} onPress={() => navigation.navigate('SetPassword')} />
-        {settings.demo && (
-          <LinkRow
-            label="Demo"
-            detail="This app runs on simulators. Open their page."
-            icon={FlaskConical}
-            onPress={() => openOutside(`${settings.supabaseUrl}/demo`)}
-          />
-        )}
+        {demo && <DemoLink />}
       </Card>
       <SignOut />
     </Screen>

@@ -1,11 +1,12 @@
 import { View } from 'react-native'
-import { settings } from '../../api/settings'
+import { demo } from '../../api/demo'
+import { Card } from '../../components/Card'
 import { Column, Heading, Screen } from '../../components/Screen'
 import { Text } from '../../components/Text'
 import { radius, space, useWide } from '../../components/theme'
 import { TripCover } from '../../components/TripCover'
 import { useSession } from '../../stores/session'
-import { DemoNote } from './DemoNote'
+import { DemoLink } from '../DemoLink'
 import { LinkForm } from './LinkForm'
 import { PasswordForm } from './PasswordForm'
 
@@ -20,8 +21,10 @@ export default function SignIn() {
         </View>
         <Heading eyebrow="Itinerary" title="Sign in" />
         {link ? <LinkForm key={link} link={link} /> : <PasswordForm />}
-        {settings.demo ? (
-          <DemoNote />
+        {demo ? (
+          <Card divided>
+            <DemoLink />
+          </Card>
         ) : (
           <Text variant="small" style={{ textAlign: 'center' }}>
             New here? Your travel advisor sets up your account.

@@ -1,0 +1,59 @@
+import { decodeJwt } from 'jose'
+
+/** @import { Settings } from '../../src/api/settings.js' */
+
+const NAME = 'EXPO_PUBLIC_SETTINGS'
+const KNOWN = [
+  'appUrl',
+  'appId',
+  'supabaseUrl',
+  'supabaseAnonKey',
+  'firebase',
+  'sentryDsn',
+  'bugsnagApiKey',
+  'bugsnagEndpoint',
+]
+
+/** @param {unknown} value */
+export const isHttpsOrigin = (value) =>
+  typeof value === 'string' &&
+  value.startsWith('https://') &&
+  URL.canParse(value) &&
+  new URL(value).origin === value
+
+/** @param {string} key */
+const isPublicKey = (key) =>
+  key.startsWith('sb_publishable_') || (/^ey[\w-]+\.ey[\w-]+\./.test(key) && decodeJwt(key).role === 'anon')
+
+/**
+ * Reads the app's public settings for a release, and names all that is wrong with them.
+ * @param {import('./variables.js').Variables} variables
+ * @returns {{ settings?: Settings, faults: string[] }}
+ */
+export function readAppSettings(variables) {
+  const json = variables[NAME]
+  if (!json) return { faults: [`${NAME} is missing.`] }
+  /** @type {Settings} */
+  let settings
+  try {
+    settings = { ...JSON.parse(json) }
+  } catch {
+    return { faults: [`${NAME} is not JSON.`] }
+  }
+  const { appUrl, appId, supabaseUrl, supabaseAnonKey, firebase, sentryDsn, bugsnagApiKey } = settings
+  const origin = 'must be an https address with no path or closing slash.'
+  const faults = [
+    !isHttpsOrigin(appUrl) && `appUrl ${origin}`,
+    !isHttpsOrigin(supabaseUrl) && `supabaseUrl ${origin}`,
+    !isPublicKey(String(supabaseAnonKey)) &&
+      'supabaseAnonKey must be the publishable or anon key. Any other would be a secret made public.',
+    !firebase?.apiKey && 'firebase.apiKey is missing.',
+    !firebase?.projectId && 'firebase.projectId is missing.',
+    firebase?.projectId?.startsWith('demo-') && 'firebase.projectId names an emulator’s project.',
+    appId && !/^[a-z]\w*(\.[a-z]\w*)+$/i.test(appId) && 'appId must look like com.agency.itinerary.',
+    sentryDsn && !/^https:\/\/\w+@[^/]+\/.*\d$/.test(sentryDsn) && 'sentryDsn is not a Sentry DSN.',
+    bugsnagApiKey && !/^[0-9a-f]{32}$/i.test(bugsnagApiKey) && 'bugsnagApiKey must be 32 hexadecimal digits.',
+    ...Object.keys(settings).map((key) => !KNOWN.includes(key) && `${key} is not a setting of a release.`),
+  ]
+  return { settings, faults: faults.flatMap((fault) => (fault ? `${NAME}: ${fault}` : [])) }
+}

@@ -40,7 +40,7 @@ export function InvoiceRow({ invoice, forAdvisor, onPress }) {
             {formatAmount(balanceOf(invoice), currency)} to pay
           </Text>
         )}
-        {forAdvisor && outdated && isDue(invoice) && (
+        {outdated && isDue(invoice) && (
           <Text variant="small" tone="danger">
             Out of date
           </Text>

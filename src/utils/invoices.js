@@ -1,4 +1,5 @@
-import { subtractAmounts } from './money.js'
+import { formatAmount, subtractAmounts } from './money.js'
+import { dotted } from './words.js'
 
 /**
  * @typedef {object} InvoiceSummary
@@ -70,4 +71,25 @@ export function invoiceStatus({ state, total, amountPaid, amountRefunded, paymen
   if (paymentInFlight) return { label: 'Being paid', tone: 'warning' }
   if (state === 'failed') return { label: 'Failed', tone: 'danger' }
   return { label: isZero(amountPaid) ? 'Open' : 'Part paid', tone: 'warning' }
+}
+
+/** What to do about an invoice that its trip has left behind. @param {InvoiceSummary} invoice @param {'client' | 'advisor'} role */
+export function outdatedWarning(invoice, role) {
+  if (!invoice.outdated || invoice.state === 'void') return null
+  const cause = invoice.tripCancelled
+    ? 'The trip has been cancelled since this invoice was made.'
+    : 'A booking has been cancelled or repriced since this invoice was made.'
+  if (role === 'client') return isDue(invoice) ? `${cause} Check with your advisor before you pay.` : cause
+  if (canVoid(invoice)) return `${cause} You can void it and make a new one.`
+  return `${cause} It has a payment ${isZero(invoice.amountPaid) ? 'under way' : 'on it'}, so it cannot be voided.`
+}
+
+/** One line about a trip's open invoices. @param {InvoiceSummary[]} invoices At least one. */
+export function describeOpenInvoices(invoices) {
+  const outdated = invoices.filter((invoice) => invoice.outdated).length
+  if (invoices.length > 1)
+    return dotted(`${invoices.length} open invoices`, outdated > 0 && `${outdated} out of date`)
+  const [invoice] = invoices
+  const standing = outdated ? 'Out of date' : `${formatAmount(balanceOf(invoice), invoice.currency)} to pay`
+  return dotted(`Invoice ${invoice.number}`, standing)
 }

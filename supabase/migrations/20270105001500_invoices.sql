@@ -16,6 +16,7 @@ create table public.invoices (
   created_at timestamptz not null default now(),
   updated_at timestamptz not null default now(),
   unique (advisor_id, number),
+  unique (id, client_id, advisor_id),
   foreign key (trip_id, client_id, advisor_id) references public.trips (id, client_id, advisor_id) on update cascade
 );
 create index on public.invoices (advisor_id, state, number);
@@ -25,7 +26,9 @@ create index on public.invoices (trip_id);
 -- A line keeps what was billed, whatever becomes of its segment.
 create table public.invoice_lines (
   id uuid primary key default gen_random_uuid(),
-  invoice_id uuid not null references public.invoices,
+  invoice_id uuid not null,
+  client_id text not null,
+  advisor_id text not null,
   position int not null,
   description text not null,
   detail text,
@@ -33,7 +36,9 @@ create table public.invoice_lines (
   segment_id uuid references public.segments,
   segment_change text check (segment_change in ('cancelled', 'repriced')),
   live boolean not null default true, -- False once the invoice is void.
-  unique (invoice_id, position)
+  unique (invoice_id, position),
+  foreign key (invoice_id, client_id, advisor_id) references public.invoices (id, client_id, advisor_id)
+    on update cascade
 );
 create unique index a_segment_is_billed_once on public.invoice_lines (segment_id) where live;
 create index on public.invoice_lines (segment_id);
@@ -66,8 +71,8 @@ alter table public.line_commissions enable row level security;
 -- Only a trip that its client can see is ever invoiced.
 create policy "the trip's owners" on public.invoices for select to authenticated
   using (advisor_id = (select private.caller_id()) or client_id = (select private.caller_id()));
-create policy "whoever can read the invoice" on public.invoice_lines for select to authenticated
-  using (exists (select from public.invoices i where i.id = invoice_id));
+create policy "the trip's owners" on public.invoice_lines for select to authenticated
+  using ((select private.caller_id()) = any (array[client_id, advisor_id]));
 create policy "the advisor alone" on public.line_commissions for select to authenticated
   using (advisor_id = (select private.caller_id()));
 

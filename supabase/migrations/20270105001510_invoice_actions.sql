@@ -51,8 +51,11 @@ begin
   for n in 1 .. cardinality(lines) loop
     line := lines[n];
     flight := line.flight;
-    insert into public.invoice_lines (invoice_id, position, description, detail, amount, segment_id)
-    values (invoice_id, n, line.description, line.detail, round(line.amount, currency.places), line.segment_id)
+    insert into public.invoice_lines (
+      invoice_id, client_id, advisor_id, position, description, detail, amount, segment_id)
+    values (
+      invoice_id, trip.client_id, trip.advisor_id, n,
+      line.description, line.detail, round(line.amount, currency.places), line.segment_id)
     returning id into line_id;
     if line.commission is not null then
       insert into public.line_commissions values (line_id, trip.advisor_id, line.commission);

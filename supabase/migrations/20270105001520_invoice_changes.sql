@@ -22,7 +22,7 @@ begin
   update public.invoice_lines l
   set segment_change = case
     when new.state = 'cancelled' then 'cancelled'
-    when (coalesce(new.price, 0), new.currency) <> (l.amount, i.currency) then 'repriced'
+    when coalesce(new.price, 0) <> l.amount or (new.currency <> i.currency and l.amount > 0) then 'repriced'
   end
   from public.invoices i
   where l.segment_id = new.id and l.live and i.id = l.invoice_id
@@ -64,3 +64,21 @@ end $$;
 create trigger note_cancellation_on_invoices after update on public.trips
   for each row when (old.status <> 'cancelled' and new.status = 'cancelled')
   execute function private.note_trip_cancellation();
+
+-- A commission that is entered or corrected later reaches the invoice, as long as the price is the one billed.
+create function private.follow_segment_commission() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  line uuid := (
+    select id from public.invoice_lines
+    where segment_id = coalesce(new.segment_id, old.segment_id) and live and segment_change is null);
+begin
+  if line is not null then
+    delete from public.line_commissions where line_id = line;
+    insert into public.line_commissions select line, new.advisor_id, new.amount where new.amount is not null;
+  end if;
+  return null;
+end $$;
+
+create trigger follow_on_invoice after insert or update of amount or delete on public.segment_commissions
+  for each row execute function private.follow_segment_commission();

@@ -1,3 +1,5 @@
+import { memo } from 'react'
+import { useForm } from 'react-final-form'
 import { View } from 'react-native'
 import { placeOf, readLegTimes } from '../../utils/flightLeg.js'
 import { CABINS } from '../../utils/flightRow.js'
@@ -60,8 +62,14 @@ function FlightTimes({ name, leg, from, near }) {
   )
 }
 
-/** @param {SharedProps & { leg: LegValues, index: number, choosesCurrency: boolean, onRemove?: () => void }} props */
-export function FlightRow({ leg, index, choosesCurrency, onRemove, ...shared }) {
+/** @param {SharedProps & { leg: LegValues, index: number, isRequired: boolean }} props The one required row chooses the currency. */
+function FlightCard({ leg, index, isRequired, ...shared }) {
+  const form = useForm()
+  const remove = () =>
+    form.change(
+      'legs',
+      form.getState().values?.legs.filter((/** @type {LegValues} */ { id }) => id !== leg.id),
+    )
   const { searchAirports, from, near, withTimes = true, withCommission } = shared
   const name = `legs[${index}]`
   const title = `Flight ${index + 1}`
@@ -78,10 +86,12 @@ export function FlightRow({ leg, index, choosesCurrency, onRemove, ...shared }) 
         </FieldRow>
         {withTimes && <FlightTimes name={name} leg={leg} from={from} near={near} />}
         <ChoiceField name={`${name}.cabin`} label="Cabin" choices={CABIN_CHOICES} />
-        <AmountField name={`${name}.fare`} label="Fare" choosesCurrency={choosesCurrency} />
+        <AmountField name={`${name}.fare`} label="Fare" choosesCurrency={isRequired} />
         <CommissionField name={`${name}.commission`} hidden={!withCommission} />
-        {onRemove && <Button kind="quiet" label={`Remove flight ${index + 1}`} onPress={onRemove} />}
+        {!isRequired && <Button kind="quiet" label={`Remove flight ${index + 1}`} onPress={remove} />}
       </Card>
     </View>
   )
 }
+
+export const FlightRow = memo(FlightCard)

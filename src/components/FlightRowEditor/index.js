@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus'
 import { useForm } from 'react-final-form'
 import { blankLeg, connectingLeg } from '../../utils/flightLeg.js'
 import { Button } from '../Button'
-import { useValues } from '../form/useFormField'
+import { useValue } from '../form/useFormField'
 import { FlightRow } from './FlightRow'
 
 /**
@@ -12,29 +12,14 @@ import { FlightRow } from './FlightRow'
  */
 export function FlightRowEditor({ newId, optional, ...shared }) {
   const form = useForm()
-  const { legs } = /** @type {{ legs: import('../../utils/flightLeg.js').LegValues[] }} */ (useValues())
+  const legs = /** @type {import('../../utils/flightLeg.js').LegValues[]} */ (useValue('legs'))
   const last = legs.at(-1)
   const addLeg = () =>
     form.change('legs', [...legs, last ? connectingLeg(last, newId(), shared.from) : blankLeg(newId())])
   return (
     <>
       {legs.map((leg, index) => (
-        <FlightRow
-          {...shared}
-          key={leg.id}
-          leg={leg}
-          index={index}
-          choosesCurrency={!optional && index === 0}
-          onRemove={
-            optional || index
-              ? () =>
-                  form.change(
-                    'legs',
-                    legs.filter((other) => other !== leg),
-                  )
-              : undefined
-          }
-        />
+        <FlightRow {...shared} key={leg.id} leg={leg} index={index} isRequired={!optional && index === 0} />
       ))}
       <Button
         kind="secondary"

@@ -1,4 +1,3 @@
-import { getIn } from 'final-form'
 import { CURRENCIES, SYMBOLS } from '../../utils/currencies.js'
 import { amountToText, formatAmount, parseAmount } from '../../utils/money.js'
 import { searchCurrencies } from '../../utils/options.js'
@@ -6,7 +5,7 @@ import { Text } from '../Text'
 import { FieldRow } from './layout'
 import { SearchField } from './SearchField'
 import { LITERAL, TextField } from './TextField'
-import { useFormField, useValues } from './useFormField'
+import { useFormField, useValue } from './useFormField'
 
 /** @param {{ name: string }} props */
 export function CurrencyField({ name }) {
@@ -29,9 +28,8 @@ export function CurrencyField({ name }) {
  * @param {{ name: string, label: string, hint?: string, choosesCurrency?: boolean }} props
  */
 export function AmountField({ name, label, hint, choosesCurrency }) {
-  const values = /** @type {{ currency: string }} */ (useValues())
-  const { currency } = values
-  const isBare = /^[\d.,' ]*$/.test(getIn(values, name))
+  const currency = useValue('currency')
+  const isBare = /^[\d.,' ]*$/.test(useValue(name))
   const isKnown = CURRENCIES.some(({ code }) => code === currency)
   /** @param {string} text */
   function understand(text) {

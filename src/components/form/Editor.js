@@ -12,9 +12,9 @@ import { Screen } from '../Screen'
 import { space, useWide } from '../theme'
 import { CancelAction } from './CancelAction'
 import { useSteadyClicks } from './focus'
+import { FormHost } from './FormHost'
 import { LeaveGuard } from './LeaveGuard'
 import { focusFirst } from './scrolling'
-import { HostContext } from './useFormField'
 
 /** @typedef {import('../../utils/formReader.js').FieldErrors} FieldErrors */
 /** @typedef {{ tone: 'danger' | 'good', message: string, stale?: boolean }} Outcome */
@@ -161,7 +161,7 @@ export function Editor({
           </View>
         )
         return (
-          <HostContext value={{ fields, scrollRef, submit: () => submit(form) }}>
+          <FormHost fields={fields} scrollRef={scrollRef} onSubmit={() => submit(form)}>
             <Screen {...page.screen} scrollRef={scrollRef} footer={footer}>
               {page.children}
               {cancellation && (
@@ -179,7 +179,7 @@ export function Editor({
               )}
             </Screen>
             <LeaveGuard unsaved={!isSame({ ...values, ...untouched }, initialValues)} finished={finished} />
-          </HostContext>
+          </FormHost>
         )
       }}
     </Form>

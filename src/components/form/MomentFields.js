@@ -1,20 +1,19 @@
-import { getIn } from 'final-form'
-import { useForm, useFormState } from 'react-final-form'
+import { useForm } from 'react-final-form'
 import { attempt } from '../../utils/formReader.js'
 import { formatDate, offsetLabel, zoneLabel } from '../../utils/time.js'
 import { dateToText, parseDate, parseTime, twelveHour } from '../../utils/typedDate.js'
 import { dotted } from '../../utils/words.js'
 import { ChoiceField } from './ChoiceField'
 import { LITERAL, TextField } from './TextField'
+import { useFormParts, useValue } from './useFormField'
 import { usePicker } from './usePicker'
 
 /** @param {string} name */
 function useTyped(name) {
   const form = useForm()
-  const { values = {}, active } = useFormState({ subscription: { values: true, active: true } })
   return {
-    text: /** @type {string} */ (getIn(values, name)),
-    active: active === name,
+    text: /** @type {string} */ (useValue(name)),
+    active: useFormParts(({ active }) => active === name),
     change: (/** @type {string} */ text) => form.change(name, text),
   }
 }

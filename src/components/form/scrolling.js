@@ -28,7 +28,7 @@ export async function reveal(scroll, view, above = space.sm, below = space.sm) {
 
 /**
  * Takes the user to whichever of these fields is highest on the page.
- * @param {Omit<import('./useFormField').Host, 'submit'>} host @param {string[]} names
+ * @param {Pick<import('./useFormField').Host, 'fields' | 'scrollRef'>} host @param {string[]} names
  */
 export async function focusFirst({ fields, scrollRef }, names) {
   // The question about a repeated time has no input of its own, and sits just under the time.

@@ -1,0 +1,22 @@
+import { Card } from '../../components/Card'
+import { QueryState } from '../../components/QueryState'
+import { Text } from '../../components/Text'
+import { useCommission } from '../../stores/invoices'
+import { Lines } from './Lines'
+
+/** @param {{ invoice: import('../../utils/invoices.js').Invoice }} props */
+export function CommissionPanel({ invoice }) {
+  const query = useCommission(invoice.id)
+  if (!query.data) {
+    return (
+      <Card title="Commission">
+        <QueryState query={query} />
+      </Card>
+    )
+  }
+  return (
+    <Lines {...query.data} title="Commission" totalLabel="Your commission" currency={invoice.currency}>
+      <Text variant="small">Part of the total. Only you see it, and you can hide it in Account.</Text>
+    </Lines>
+  )
+}

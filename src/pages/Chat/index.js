@@ -1,4 +1,17 @@
-// PENDING
-export default function Chat() {
-  return null
+import { Screen } from '../../components/Screen'
+import { useThreads } from '../../stores/chat'
+import { useAccount } from '../../stores/session'
+import { Conversation } from '../Conversation'
+
+/** A client's thread. It takes messages before the device has ever seen it. @param {{ onBack?: () => void }} props */
+export default function Chat({ onBack }) {
+  const { advisor } = useAccount()
+  const threads = useThreads()
+  return (
+    <Screen scroll={false}>
+      {advisor && (
+        <Conversation thread={threads.data?.[0]} threads={threads} person={advisor} onBack={onBack} />
+      )}
+    </Screen>
+  )
 }

@@ -48,8 +48,8 @@ export const fcm = {
 
     const routes = new Hono()
       .post(`${BASE}/v1/projects/:project/:method`, async (c) => {
-        /** @type {Message | undefined} */
-        const message = (await c.req.json().catch(() => null))?.message
+        const body = /** @type {{ message?: Message } | null} */ (await c.req.json().catch(() => null))
+        const message = body?.message
         if (!(await serviceAccount.allows(c.req.header('Authorization'), ['firebase.messaging'])))
           return errorReply('UNAUTHENTICATED')
         if (c.req.param('project') !== PROJECT_ID || c.req.param('method') !== 'messages:send')
@@ -66,6 +66,7 @@ export const fcm = {
         return c.body(null, 504)
       })
       .post('/demo/push/faults', async (c) => {
+        /** @type {{ token: string, faults: Fault[] }} */
         const { token, faults } = await c.req.json()
         if (!Array.isArray(faults) || !faults.every((fault) => FAULTS.includes(fault)))
           return c.json({ message: `faults must be a list of ${FAULTS.join(', ')}.` }, 400)

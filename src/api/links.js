@@ -1,10 +1,19 @@
 import { Linking } from 'react-native'
 import { signInLinkIn } from '../utils/signInLink.js'
 
-// When a push or the watch started the app with no screen, the link that then opens it is only an event.
+// When the app was started with no screen, a link can arrive before there is a navigator to hear of it.
 /** @type {string | null} */
-let lastUrl = null
+let waitingUrl = null
+/** @type {((url: string) => void) | null} */
+let navigate = null
+let opening = false
 let forgotten = false
+
+/** Opens one of the app's own pages, now or as soon as there is a screen. @param {string} url */
+export function openInside(url) {
+  if (navigate && !opening) navigate(url)
+  else waitingUrl = url
+}
 
 /** Calls back with each sign-in link that opens the app. @param {(link: string) => void} listener */
 export async function watchSignInLinks(listener) {
@@ -12,25 +21,34 @@ export async function watchSignInLinks(listener) {
   const offer = (url) => {
     const link = url && signInLinkIn(url)
     if (link) listener(link)
+    return link
   }
-  Linking.addEventListener('url', ({ url }) => {
-    lastUrl = url
-    offer(url)
-  })
+  Linking.addEventListener('url', ({ url }) => offer(url) || openInside(url))
   offer(await Linking.getInitialURL())
 }
 
 /** The address that opened the app. */
-export function openingUrl() {
-  const url = lastUrl ?? (forgotten ? null : Linking.getInitialURL())
-  lastUrl = null
+export async function openingUrl() {
+  opening = true
+  const initial = forgotten ? null : await Linking.getInitialURL()
+  const url = waitingUrl ?? initial
+  waitingUrl = null
+  opening = false
   return url
+}
+
+/** For the navigator: the addresses that arrive once it is open. @param {(url: string) => void} listener */
+export function watchUrls(listener) {
+  navigate = listener
+  return () => {
+    navigate = null
+  }
 }
 
 /** So that the next person to sign in does not start where the last one was. */
 export function forgetPlace() {
   forgotten = true
-  lastUrl = null
+  waitingUrl = null
 }
 
 /** Opens the dialler, the messaging app or the maps app. @param {string} url */

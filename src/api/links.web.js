@@ -11,6 +11,12 @@ export async function watchSignInLinks(listener) {
 
 export const openingUrl = () => location.href
 
+// In a browser the navigator follows the history itself.
+export const watchUrls = () => () => {}
+
+/** @param {string} url */
+export const openInside = (url) => location.assign(url)
+
 export function forgetPlace() {
   history.replaceState(null, '', '/')
 }

@@ -1,17 +1,13 @@
 // A browser gets no pushes, so its alerts stay in the app, as on a phone where permission was denied.
 
-const nothing = async () => {}
+export async function askPermission() {}
 
 export const isPermitted = async () => false
 
-export {
-  nothing as askPermission,
-  nothing as closeDevice,
-  nothing as handleNotificationEvent,
-  nothing as listen,
-  nothing as openDevice,
-  nothing as readOpeningTap,
-  nothing as show,
-  nothing as withdraw,
-  nothing as withdrawAll,
-}
+export const openDevice = () => Promise.reject(new Error('A browser has no push token'))
+
+export async function closeDevice() {}
+
+export const openingPush = async () => null
+
+export function listen() {}

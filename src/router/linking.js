@@ -1,5 +1,5 @@
 import { getStateFromPath } from '@react-navigation/native'
-import { openingUrl } from '../api/links'
+import { openingUrl, watchUrls } from '../api/links'
 import { settings } from '../api/settings'
 
 /** @param {{ name: string, path: string }[]} pages */
@@ -12,6 +12,7 @@ const pathsOf = (pages) => Object.fromEntries(pages.map(({ name, path }) => [nam
 export const linkingFor = ({ tabs, stack }) => ({
   prefixes: ['itinerary://', settings.appUrl],
   getInitialURL: openingUrl,
+  subscribe: watchUrls,
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) } },
   // Back from a link into a trip leads to that trip.
   getStateFromPath(path, options) {

@@ -5,7 +5,8 @@ import { toMs } from './time.js'
  * @typedef {SubjectIds & { id: string, kind: keyof typeof ALERT_TITLES, text: string, createdAt: string, read: boolean }} Alert
  * @typedef {{ alerts: Alert[], more: boolean, unread: number }} AlertPage `unread` counts every page's.
  * @typedef {{ upTo: string, alertId?: string }} ReadMark One alert, or all, as they were at `upTo`.
- * @typedef {SubjectIds & { userId?: string, pushId?: string, alertId?: string, createdAt?: string }} PushData
+ * @typedef {SubjectIds & { userId?: string, alertId?: string, createdAt?: string }} PushData
+ * @typedef {{ title?: string, body?: string, data: PushData }} Push
  * @typedef {NonNullable<ReturnType<typeof subjectOf>>} Subject
  */
 

@@ -77,7 +77,7 @@ language sql security definer set search_path = '' as $$
       'id', push.id, 'token', push.token, 'text', push.text, 'attempts', push.attempts,
       'expires_at', push.expires_at, 'kind', alert.kind,
       'data', json_strip_nulls(json_build_object(
-        'pushId', push.id, 'userId', alert.user_id, 'alertId', alert.id, 'createdAt', push.created_at,
+        'userId', alert.user_id, 'alertId', alert.id, 'createdAt', push.created_at,
         'tripId', alert.trip_id, 'segmentId', alert.segment_id, 'proposalId', alert.proposal_id,
         'invoiceId', alert.invoice_id, 'threadId', alert.thread_id)))), '[]'))
   from claimed push join public.alerts alert on alert.id = push.alert_id

@@ -26,9 +26,9 @@ const keyOfRow = (row) => row.slice(PREFIX.length, row.lastIndexOf('#'))
 const rowsWhere = async (wanted) =>
   (await AsyncStorage.getAllKeys()).filter((row) => row.startsWith(PREFIX) && wanted(keyOfRow(row)))
 
-/** @returns {Promise<[key: string, text: string][]>} */
-export async function readAll() {
-  const rows = new Map(await AsyncStorage.multiGet(await rowsWhere(() => true)))
+/** @param {(key: string) => boolean} [wanted] @returns {Promise<[key: string, text: string][]>} */
+export async function readAll(wanted = () => true) {
+  const rows = new Map(await AsyncStorage.multiGet(await rowsWhere(wanted)))
   return [...new Set([...rows.keys()].map(keyOfRow))].map((key) => {
     let text = ''
     for (let index = 0, more = true; more; index++) {

@@ -1,17 +1,24 @@
-import { createStore, delMany, entries, keys, set } from 'idb-keyval'
+import { createStore, delMany, getMany, keys, set } from 'idb-keyval'
 
 // In a browser AsyncStorage is localStorage, whose 5 MB would not hold a few long trips.
 const store = createStore('itinerary', 'saved')
 
-/** @returns {Promise<[key: string, text: string][]>} */
-export const readAll = () => entries(store)
+/** @param {(key: string) => boolean} wanted */
+const keysWhere = async (wanted) => (await keys(store)).map(String).filter(wanted)
+
+/** @param {(key: string) => boolean} [wanted] @returns {Promise<[key: string, text: string][]>} */
+export async function readAll(wanted = () => true) {
+  const names = await keysWhere(wanted)
+  const texts = await getMany(names, store)
+  // Another tab may have removed one meanwhile.
+  return names.flatMap((name, index) => (texts[index] ? [[name, texts[index]]] : []))
+}
 
 /** @param {string} key @param {string} text */
 export const write = (key, text) => set(key, text, store)
 
 /** @param {(key: string) => boolean} unwanted */
-export const removeWhere = async (unwanted) =>
-  delMany((await keys(store)).map(String).filter(unwanted), store)
+export const removeWhere = async (unwanted) => delMany(await keysWhere(unwanted), store)
 
 /** Asks the browser not to evict what is saved when the disk runs low. */
 export function askToKeep() {

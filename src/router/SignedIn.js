@@ -12,6 +12,7 @@ import { useTheme, useWide } from '../components/theme'
 import { linkingFor } from './linking'
 import { pagesFor } from './pages'
 import { TabBar } from './TabBar'
+import { usePushTaps } from './usePushTaps'
 import { WhenFirstFocused } from './WhenFirstFocused'
 
 const Stack = createStackNavigator()
@@ -32,6 +33,7 @@ export function SignedIn({ role }) {
   const navigation = /** @type {typeof useNavigationContainerRef<import('../pages/routes').Routes>} */ (
     useNavigationContainerRef
   )()
+  usePushTaps(navigation)
   const pages = useMemo(() => pagesFor(role), [role])
   const linking = useMemo(() => linkingFor(pages), [pages])
   const theme = useMemo(() => {

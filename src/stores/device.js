@@ -35,3 +35,6 @@ export const writeRecord = (key, value) =>
 
 /** @param {(key: string) => boolean} unwanted */
 export const removeRecords = (unwanted) => inTurn(() => deviceStore.removeWhere(unwanted))
+
+/** Settles once every change so far is on the device. */
+export const recordsWritten = () => lastChange

@@ -112,6 +112,7 @@ form {
 }
 
 input,
+select,
 .button {
   min-height: 44px;
   padding-inline: 16px;
@@ -145,4 +146,26 @@ input,
 
 .problem {
   color: var(--danger);
+}
+
+.fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(120px, 1fr));
+  gap: 8px;
+}
+
+.fields label {
+  display: grid;
+  gap: 4px;
+  font-size: 0.8125rem;
+}
+
+.fields input,
+.fields select {
+  width: 100%;
+  font-size: 0.9375rem;
+}
+
+option {
+  background: var(--surface);
 }

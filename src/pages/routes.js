@@ -10,7 +10,7 @@
  *   SegmentDetail: { tripId: string, segmentId: string },
  *   SetPassword: undefined,
  *   TripEditor: { tripId?: string, clientId?: string } | undefined,
- *   SegmentEditor: { tripId: string, segmentId?: string, date?: string },
+ *   SegmentEditor: { tripId: string, segmentId?: string, date?: string, proposalId?: string },
  *   ClientEditor: { clientId?: string } | undefined,
  *   FlightStatusEditor: { tripId: string, segmentId: string },
  *   TripProposals: { tripId: string },

@@ -11,8 +11,8 @@ import { View } from 'react-native'
 import { useTheme, useWide } from '../components/theme'
 import { linkingFor } from './linking'
 import { pagesFor } from './pages'
+import { PushBanner } from './PushBanner'
 import { TabBar } from './TabBar'
-import { usePushTaps } from './usePushTaps'
 import { WhenFirstFocused } from './WhenFirstFocused'
 
 const Stack = createStackNavigator()
@@ -33,7 +33,6 @@ export function SignedIn({ role }) {
   const navigation = /** @type {typeof useNavigationContainerRef<import('../pages/routes').Routes>} */ (
     useNavigationContainerRef
   )()
-  usePushTaps(navigation)
   const pages = useMemo(() => pagesFor(role), [role])
   const linking = useMemo(() => linkingFor(pages), [pages])
   const theme = useMemo(() => {
@@ -57,7 +56,10 @@ export function SignedIn({ role }) {
               {wide && (
                 <TabBar rail tabs={pages.tabs} current={current ?? pages.tabs[0].name} onSelect={openTab} />
               )}
-              <View style={{ flex: 1 }}>{children}</View>
+              <View style={{ flex: 1 }}>
+                {children}
+                <PushBanner navigation={navigation} />
+              </View>
             </View>
           )
         }}

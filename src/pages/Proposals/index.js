@@ -1,4 +1,26 @@
-// PENDING
-export default function Proposals() {
-  return null
+import { Button } from '../../components/Button'
+import { Column, Heading, Screen } from '../../components/Screen'
+import { space } from '../../components/theme'
+import { useClientProposals } from '../../stores/proposalViews'
+import { ProposalList } from './ProposalList'
+import { useUndoBars } from './UndoBars'
+
+/** @param {import('../routes').TabProps} props */
+export default function Proposals({ navigation }) {
+  const query = useClientProposals()
+  return (
+    <Screen scroll={false} footer={useUndoBars(query.data)}>
+      <Column style={{ paddingTop: space.xl, paddingBottom: space.lg }}>
+        <Heading eyebrow="From your advisor" title="Proposals" />
+      </Column>
+      <ProposalList
+        query={query}
+        proposals={query.data}
+        navigation={navigation}
+        empty="No proposals yet. When your advisor suggests something, you can approve it here."
+      >
+        <Button kind="secondary" label="Message your advisor" onPress={() => navigation.navigate('Chat')} />
+      </ProposalList>
+    </Screen>
+  )
 }

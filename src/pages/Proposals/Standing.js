@@ -1,0 +1,29 @@
+import Clock from 'lucide-react-native/icons/clock'
+import { View } from 'react-native'
+import { Chip } from '../../components/Chip'
+import { Icon } from '../../components/Icon'
+import { Text } from '../../components/Text'
+import { space } from '../../components/theme'
+import { PROPOSAL_STATES, stateAt, timingOf } from '../../utils/proposals.js'
+import { useTicking } from './useTicking'
+
+/** @import { Proposal } from '../../utils/proposals.js' */
+
+/** @param {Proposal} proposal */
+export const useStateNow = (proposal) => useTicking((now) => stateAt(proposal, now))
+
+/** Its state, and its countdown or age. @param {{ proposal: Proposal }} props */
+export function Standing({ proposal }) {
+  const state = useStateNow(proposal)
+  const timing = useTicking((now) => timingOf(proposal, now))
+  return (
+    <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.sm - 2 }}>
+      <Chip {...PROPOSAL_STATES[state]} />
+      <View style={{ flex: 1 }} />
+      {state === 'pending' && <Icon icon={Clock} size={15} tone="muted" />}
+      <Text variant="small" figures style={{ flexShrink: 1 }}>
+        {timing}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,34 @@
+create function private.commission_of(segment_id uuid) returns numeric
+language plpgsql stable set search_path = '' as $$
+begin
+  return (select c.amount from public.segment_commissions c where c.segment_id = commission_of.segment_id);
+end $$;
+
+-- An input that does not mention the commission keeps the stored one.
+create function private.read_segment_commission(input json, segment public.segments) returns numeric
+language plpgsql set search_path = '' as $$
+declare
+  typed text := case when input -> 'commission' is null
+    then private.commission_of(segment.id)::text else input ->> 'commission' end;
+  amount numeric;
+begin
+  if typed is null then
+    return null;
+  end if;
+  amount := private.read_amount(typed, private.read_currency(segment.currency), 'commission');
+  if amount > coalesce(segment.price, 0) then
+    perform private.refuse(400, 'The commission is part of the price, so it cannot be more than that.', 'commission');
+  end if;
+  return amount;
+end $$;
+
+create function private.store_commission(segment public.segments, amount numeric) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if amount is null then
+    delete from public.segment_commissions where segment_id = segment.id;
+    return;
+  end if;
+  insert into public.segment_commissions (segment_id, advisor_id, amount) values (segment.id, segment.advisor_id, amount)
+  on conflict (segment_id) do update set amount = excluded.amount;
+end $$;

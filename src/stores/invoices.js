@@ -13,7 +13,13 @@ const UNSAVED = 'invoiceLists'
 
 /** @param {QueryClient} client */
 function refreshInvoices(client) {
-  for (const key of ['invoices', UNSAVED]) client.invalidateQueries({ queryKey: [key] })
+  for (const queryKey of [['invoices'], [UNSAVED]]) {
+    // A first load is joined, not restarted, and it may have left before the change.
+    const isLoading = client.isFetching({ queryKey, predicate: ({ state }) => state.data === undefined })
+    client.invalidateQueries({ queryKey }).then(() => {
+      if (isLoading) client.invalidateQueries({ queryKey })
+    })
+  }
 }
 
 /** @param {QueryClient} client */

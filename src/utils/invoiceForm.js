@@ -81,9 +81,9 @@ function readLine(read, line, currency) {
 }
 
 /**
- * `total` is that of the amounts that can be read so far, and there is none without a currency.
+ * `total` is that of the `summed` amounts that can be read so far, and there is none without a currency.
  * @param {InvoiceValues} values @param {{ trip: Trip | undefined, today: string }} context
- * @returns {{ input: InvoiceInput | null, errors: import('./formReader.js').FieldErrors, total?: string, size: number }}
+ * @returns {{ input: InvoiceInput | null, errors: import('./formReader.js').FieldErrors, total?: string, summed: number }}
  */
 export function readInvoiceForm(values, { trip, today }) {
   const { read, result } = createReader()
@@ -112,7 +112,7 @@ export function readInvoiceForm(values, { trip, today }) {
   return {
     ...result({ id: values.id, tripId: read('tripId', () => checkTrip(trip)), currency, lines }),
     total: currency && sumAmounts(amounts, currency),
-    size: lines.length,
+    summed: amounts.length,
   }
 }
 

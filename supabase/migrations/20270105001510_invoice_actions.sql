@@ -69,7 +69,7 @@ begin
     end if;
   end loop;
 
-  if invoice.total > 0 and proposal_id is null then -- An approval raises its own alert.
+  if invoice.total > 0 then
     perform private.raise_alert(
       trip.client_id, 'payment',
       format('Invoice %s for “%s” is ready: %s.',

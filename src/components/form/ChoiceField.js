@@ -9,14 +9,15 @@ import { useFormField } from './useFormField'
 
 /**
  * One of a few, all in view. With icons it is a bare strip that heads a form.
- * @param {{ label: string, choices: Choice[], value: string | null, onChange: (value: string) => void, error?: string }} props
+ * @param {{ label: string, labelHidden?: boolean, choices: Choice[], value: string | null,
+ *   onChange: (value: string) => void, error?: string }} props
  */
-export function Choices({ label, choices, value, onChange, error }) {
+export function Choices({ label, labelHidden, choices, value, onChange, error }) {
   const styles = useStyles()
   const isStrip = choices.some(({ icon }) => icon)
   return (
     <View style={styles.field}>
-      {!isStrip && (
+      {!isStrip && !labelHidden && (
         <Text variant="small" aria-hidden>
           {label}
         </Text>

@@ -9,7 +9,7 @@ import { formatAmount } from '../../utils/money.js'
 /** @import { InvoiceLine } from '../../utils/invoices.js' */
 
 // More would push the total and the ways to pay out of reach.
-const SHOWN_AT_FIRST = 12
+const SHOWN_AT_FIRST = 8
 
 const CHANGES = { cancelled: 'Since cancelled', repriced: 'Since repriced' }
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
-import { useMemo } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { Card } from '../../components/Card'
 import { EmptyState } from '../../components/EmptyState'
 import { Freshness } from '../../components/Freshness'
@@ -25,7 +25,14 @@ export function InvoiceList({ state, onOpen }) {
   const online = useOnline()
   const now = useNow()
   const invoices = useMemo(() => query.data?.pages.flatMap((page) => page.invoices), [query.data])
-  const loadMore = () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query
+  const loaded = query.data?.pages.length ?? 0
+  const [wanted, setWanted] = useState(1)
+
+  // A refresh and a further page would cancel each other, so the page waits its turn.
+  useEffect(() => {
+    if (wanted > loaded && hasNextPage && !isFetching && !isError) fetchNextPage()
+  }, [wanted, loaded, hasNextPage, isFetching, isError, fetchNextPage])
 
   if (!invoices) return <QueryState query={query} />
   return (
@@ -34,7 +41,7 @@ export function InvoiceList({ state, onOpen }) {
         data={invoices}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadMore}
+        onEndReached={() => setWanted(loaded + 1)}
         onEndReachedThreshold={2}
         renderItem={({ item }) => (
           <Column style={{ paddingBottom: space.sm }}>
@@ -55,11 +62,11 @@ export function InvoiceList({ state, onOpen }) {
           />
         }
         ListFooterComponent={
-          query.isFetchNextPageError ? (
-            <Failure error={query.error} onRetry={loadMore} />
-          ) : query.hasNextPage ? (
+          !hasNextPage ? null : isError ? (
+            <Failure error={query.error} onRetry={query.refetch} />
+          ) : (
             <Loading />
-          ) : null
+          )
         }
       />
       {!online && (

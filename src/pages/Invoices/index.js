@@ -28,7 +28,7 @@ export default function Invoices({ navigation }) {
             <Button label="New invoice" icon={Plus} onPress={() => navigation.navigate('QuickInvoice')} />
           }
         />
-        <Choices label="Show" choices={FILTERS} value={filter} onChange={setFilter} />
+        <Choices label="Show" labelHidden choices={FILTERS} value={filter} onChange={setFilter} />
       </Column>
       <InvoiceList
         key={filter}

@@ -7,16 +7,16 @@ import { count } from '../../utils/words.js'
 
 /** @typedef {import('../../utils/invoiceForm.js').InvoiceValues} InvoiceValues */
 
-/** @param {{ read: (values: InvoiceValues) => { total?: string, size: number } }} props */
+/** @param {{ read: (values: InvoiceValues) => { total?: string, summed: number } }} props */
 export function RunningTotal({ read }) {
   const values = /** @type {InvoiceValues} */ (useValues())
-  const { total, size } = read(values)
-  if (!total || !size) return null
+  const { total, summed } = read(values)
+  if (!total || !summed) return null
   return (
     <View
       style={{ flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md }}
     >
-      <Text variant="small">Total of {count(size, 'line')}</Text>
+      <Text variant="small">Total of {count(summed, 'line')}</Text>
       <Text variant="heading" figures>
         {formatAmount(total, values.currency)}
       </Text>

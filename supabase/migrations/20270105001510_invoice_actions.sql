@@ -18,7 +18,7 @@ begin
     to_char(private.local_time(segment.start_at, segment.local_tz), 'FMDD Mon YYYY'),
     (select private.describe_flight(f) from public.flight_rows f where f.segment_id = segment.id));
   line.amount := coalesce(segment.price, 0);
-  line.commission := (select c.amount from public.segment_commissions c where c.segment_id = segment.id);
+  line.commission := private.commission_of(segment.id);
   line.segment_id := segment.id;
   return line;
 end $$;
@@ -69,7 +69,7 @@ begin
     end if;
   end loop;
 
-  if invoice.total > 0 then
+  if invoice.total > 0 and proposal_id is null then -- An approval raises its own alert.
     perform private.raise_alert(
       trip.client_id, 'payment',
       format('Invoice %s for “%s” is ready: %s.',

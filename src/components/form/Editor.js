@@ -42,7 +42,7 @@ const failure = (error) => ({
  * @property {(values: Values) => { input: Input | null, errors: FieldErrors }} read Must be memoised.
  * @property {(input: Input) => Promise<Saved>} save
  * @property {(saved: Saved) => void} onSaved
- * @property {string} submitLabel
+ * @property {string | ((values: Values) => string)} submitLabel
  * @property {(field: string, values: Values) => string} [fieldOf] The form's name for a field that the server names.
  * @property {() => Promise<Values>} [loadLatest] The way on from a stale edit.
  * @property {import('./CancelAction').CancelWording & { run: (values: Values) => Promise<Saved> }} [cancellation]
@@ -153,7 +153,7 @@ export function Editor({
               />
             )}
             <Button
-              label={page.submitLabel}
+              label={typeof page.submitLabel === 'string' ? page.submitLabel : page.submitLabel(values)}
               busy={submitting}
               onPress={() => submit(form)}
               style={wide && { minWidth: 220 }}

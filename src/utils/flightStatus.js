@@ -1,4 +1,4 @@
-import { formatDuration, HOUR, MINUTE, toMs } from './time.js'
+import { formatDuration, HOUR, MINUTE, timeAgo, toMs } from './time.js'
 
 /** @import { Segment } from './types.js' */
 
@@ -54,3 +54,14 @@ export function describeFlightStatus({ flight, state }) {
     cancelled: status === 'cancelled',
   }
 }
+
+/** "Updated 1 minute ago". @param {FlightStatus} status @param {number} now */
+export const statusAge = ({ byAdvisor, updatedAt }, now) =>
+  `${byAdvisor ? 'Set by advisor' : 'Updated'} ${timeAgo(updatedAt, now)}`
+
+// Two missed polls, at the slower pace.
+const STALE_AFTER = 25 * MINUTE
+
+/** Whether a status could have changed unseen, so that even a short line must give its age. @param {FlightStatus} status @param {number} now */
+export const isStale = ({ status, updatedAt }, now) =>
+  status !== 'landed' && status !== 'cancelled' && now - toMs(updatedAt) > STALE_AFTER

@@ -1,3 +1,4 @@
+import { describeFlightStatus } from './flightStatus.js'
 import { daysBetween, localDate, localTime, zoneLabel } from './time.js'
 import { count, dotted } from './words.js'
 
@@ -45,7 +46,10 @@ export const nightsOf = (segment) =>
 /** The line under a segment's title. @param {Segment} segment */
 export function summaryOf(segment) {
   const { flight, driver, supplier } = segment
-  if (flight) return dotted(flightCode(flight), `${flight.origin} to ${flight.destination}`)
+  if (flight) {
+    const gate = describeFlightStatus(segment)?.gate
+    return dotted(flightCode(flight), gate ? `Gate ${gate}` : `${flight.origin} to ${flight.destination}`)
+  }
   if (isStay(segment)) {
     const nights = nightsOf(segment)
     return dotted(SEGMENT_TYPES[segment.type].starts, nights > 0 && count(nights, 'night'))

@@ -1,5 +1,5 @@
 import { breakTie } from './nextUp.js'
-import { endZone, isStay, nightsOf, SEGMENT_TYPES, summaryOf } from './segments.js'
+import { endZone, flightCode, isStay, nightsOf, SEGMENT_TYPES, summaryOf } from './segments.js'
 import { addDays, daysBetween, localDate, localTime, toMs, wallTime } from './time.js'
 import { dotted } from './words.js'
 
@@ -136,9 +136,15 @@ export function describeEntry({ kind, segment, date }) {
     return { title, summary: `Night ${night} of ${nightsOf(segment)}` }
   }
   if (kind === 'end') {
-    return flight
-      ? { title: `Land at ${flight.destinationName}`, summary: summaryOf(segment) }
-      : { title, summary: SEGMENT_TYPES[segment.type].ends }
+    if (!flight) return { title, summary: SEGMENT_TYPES[segment.type].ends }
+    const terminal = flight.status?.arrivalTerminal
+    return {
+      title: `Land at ${flight.destinationName}`,
+      summary: dotted(
+        flightCode(flight),
+        terminal ? `Terminal ${terminal}` : `${flight.origin} to ${flight.destination}`,
+      ),
+    }
   }
   const landsToday = flight && endAt && localDate(endAt, endZone(segment)) === date
   return {

@@ -1,20 +1,43 @@
+import { useNavigation } from '@react-navigation/native'
 import Plane from 'lucide-react-native/icons/plane'
 import { StyleSheet, View } from 'react-native'
+import { Button } from '../../components/Button'
 import { Card, Divider } from '../../components/Card'
+import { Chip } from '../../components/Chip'
 import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { space } from '../../components/theme'
+import { useNow } from '../../stores/clock'
+import { useAccount } from '../../stores/session'
+import { useItinerary } from '../../stores/trips'
+import { DELAY, describeFlightStatus, isStale, statusAge } from '../../utils/flightStatus.js'
 import { endZone } from '../../utils/segments.js'
-import { formatDate, formatDayShift, formatDuration, toMs, wallTime } from '../../utils/time.js'
+import { DAY, formatDate, formatDayShift, formatDuration, toMs, wallTime } from '../../utils/time.js'
 import { dotted } from '../../utils/words.js'
 
 /** @param {{ segment: import('../../utils/types.js').Segment, flight: import('../../utils/types.js').FlightRow }} props */
 export function FlightCard({ segment, flight }) {
+  /** @type {import('../routes').PageProps<'SegmentDetail'>['navigation']} */
+  const navigation = useNavigation()
+  const now = useNow()
+  const { user } = useAccount()
+  const { id: segmentId, tripId } = segment
+  const booked = useItinerary(tripId).data?.status !== 'cancelled' && segment.state === 'booked'
+  const live = booked ? describeFlightStatus(segment) : null
+  const status = live && flight.status
   const landsAt = segment.endAt ?? flight.arrivesAt
-  const departs = wallTime(segment.startAt, segment.localTz)
-  const arrives = wallTime(landsAt, endZone(segment))
   return (
     <Card>
+      {status && (
+        <View style={styles.status}>
+          <View aria-live="polite">
+            <Chip {...live} />
+          </View>
+          <Text variant="small" tone={isStale(status, now) ? 'warning' : 'muted'}>
+            {statusAge(status, now)}
+          </Text>
+        </View>
+      )}
       <View style={styles.route}>
         <Text variant="title" style={styles.code}>
           {flight.origin}
@@ -22,7 +45,12 @@ export function FlightCard({ segment, flight }) {
         <View style={styles.line}>
           <Divider />
         </View>
-        <Icon icon={Plane} tone="accent" />
+        <View style={styles.middle}>
+          <Icon icon={Plane} tone="accent" />
+          <Text variant="small" figures>
+            {formatDuration(toMs(landsAt) - toMs(segment.startAt))}
+          </Text>
+        </View>
         <View style={styles.line}>
           <Divider />
         </View>
@@ -31,31 +59,79 @@ export function FlightCard({ segment, flight }) {
         </Text>
       </View>
       <View style={styles.ends}>
-        <End time={departs.time} day={formatDate(departs.date)} airport={flight.originName} />
-        <Text variant="small" figures style={styles.duration}>
-          {formatDuration(toMs(landsAt) - toMs(segment.startAt))}
-        </Text>
         <End
-          right
-          time={arrives.time}
-          day={dotted(formatDate(arrives.date), formatDayShift(departs.date, arrives.date))}
+          at={segment.startAt}
+          scheduled={flight.departsAt}
+          tz={segment.localTz}
+          airport={flight.originName}
+        />
+        <End
+          at={landsAt}
+          scheduled={flight.arrivesAt}
+          tz={endZone(segment)}
           airport={flight.destinationName}
+          leftOn={wallTime(segment.startAt, segment.localTz).date}
         />
       </View>
+      {status && !live.cancelled && (
+        <>
+          <Divider />
+          <View style={styles.places}>
+            <Place label="Terminal" value={status.terminal} />
+            <Place label="Gate" value={status.gate} />
+            <Place label="Arrival terminal" value={status.arrivalTerminal} />
+          </View>
+        </>
+      )}
+      {booked && !status && now < toMs(landsAt) && (
+        <Text variant="small">
+          {toMs(flight.departsAt) - now > DAY
+            ? 'Live status starts 24 hours before departure.'
+            : 'No live status yet. These are the booked times.'}
+        </Text>
+      )}
+      {booked && user.role === 'advisor' && (
+        <Button
+          kind="secondary"
+          label="Set status"
+          onPress={() => navigation.navigate('FlightStatusEditor', { tripId, segmentId })}
+        />
+      )}
     </Card>
   )
 }
 
-/** @param {{ time: string, day: string, airport: string, right?: boolean }} props */
-function End({ time, day, airport, right }) {
-  const align = right && styles.right
+/** `leftOn`, the date of departure, makes it the arrival. @param {{ at: string, scheduled: string, tz: string, airport: string, leftOn?: string }} props */
+function End({ at, scheduled, tz, airport, leftOn }) {
+  const { date, time } = wallTime(at, tz)
+  const planned = wallTime(scheduled, tz)
+  const moved = planned.time !== time || planned.date !== date
+  const was = planned.date === date ? planned.time : `${planned.time} ${formatDate(planned.date, 'ddd')}`
+  const align = !!leftOn && styles.right
   return (
     <View style={styles.end}>
-      <Text variant="strong" figures style={[styles.time, align]}>
-        {time}
-      </Text>
+      <View
+        accessible
+        role={moved ? 'group' : undefined}
+        aria-label={moved ? `Now ${time}, scheduled ${was}` : undefined}
+        style={[styles.times, !!leftOn && styles.mirrored]}
+      >
+        <Text
+          variant="strong"
+          tone={Math.abs(toMs(at) - toMs(scheduled)) >= DELAY ? 'warning' : 'text'}
+          figures
+          style={styles.time}
+        >
+          {time}
+        </Text>
+        {moved && (
+          <Text variant="small" figures style={styles.struck}>
+            {was}
+          </Text>
+        )}
+      </View>
       <Text variant="small" style={align}>
-        {day}
+        {dotted(formatDate(date), leftOn && formatDayShift(leftOn, date))}
       </Text>
       <Text variant="small" style={align}>
         {airport}
@@ -64,13 +140,37 @@ function End({ time, day, airport, right }) {
   )
 }
 
+/** @param {{ label: string, value: string | null }} props */
+function Place({ label, value }) {
+  return (
+    <View accessible role="group" aria-label={`${label} ${value ?? 'not announced'}`}>
+      <Text variant="small">{label}</Text>
+      <Text variant="title" tone={value ? 'text' : 'muted'} style={styles.place}>
+        {value ?? '–'}
+      </Text>
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   route: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   code: { fontSize: 42, lineHeight: 50 },
   line: { flex: 1 },
+  middle: { alignItems: 'center', gap: 2 },
   ends: { flexDirection: 'row', gap: space.sm },
   end: { flex: 1 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  mirrored: { flexDirection: 'row-reverse' },
   time: { fontSize: 20, lineHeight: 26 },
-  duration: { paddingTop: space.xs },
+  struck: { textDecorationLine: 'line-through' },
   right: { textAlign: 'right' },
+  places: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
+  place: { fontSize: 30, lineHeight: 36 },
 })

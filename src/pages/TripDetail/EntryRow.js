@@ -7,10 +7,12 @@ import { SEGMENT_ICONS } from '../../components/segmentIcons'
 import { Text } from '../../components/Text'
 import { makeStyles, radius, space } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
+import { describeFlightStatus } from '../../utils/flightStatus.js'
 import { SEGMENT_STATES } from '../../utils/segments.js'
 import { zoneLabel } from '../../utils/time.js'
 import { describeEntry } from '../../utils/timeline.js'
 import { dotted } from '../../utils/words.js'
+import { LiveLine } from './LiveLine'
 
 export const EntryRow = memo(
   /**
@@ -23,6 +25,7 @@ export const EntryRow = memo(
     const { segment, kind, time, tz } = entry
     const { title, summary } = describeEntry(entry)
     const state = tripCancelled ? 'cancelled' : segment.state
+    const live = tripCancelled ? null : describeFlightStatus(segment)
     const quiet = kind === 'stay' || state === 'cancelled'
     const icon = kind === 'end' && segment.flight ? PlaneLanding : SEGMENT_ICONS[segment.type]
     return (
@@ -56,6 +59,7 @@ export const EntryRow = memo(
           <Text variant="small" numberOfLines={2}>
             {dotted(time && tz !== dayTz && `${zoneLabel(tz)} time`, summary)}
           </Text>
+          {live && <LiveLine entry={entry} live={live} />}
         </View>
       </Touchable>
     )

@@ -7,6 +7,7 @@ import { SEGMENT_ICONS } from '../../components/segmentIcons'
 import { Text } from '../../components/Text'
 import { makeStyles, radius, space, TOUCH } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
+import { describeFlightStatus, isStale, statusAge } from '../../utils/flightStatus.js'
 import { startsAtLabel, summaryOf } from '../../utils/segments.js'
 import { formatCountdown, formatDate, localDate } from '../../utils/time.js'
 import { dotted } from '../../utils/words.js'
@@ -15,6 +16,8 @@ import { dotted } from '../../utils/words.js'
 export function NextUpCard({ segment, now, onPress }) {
   const styles = useStyles()
   const { driver, startAt, localTz } = segment
+  const status = segment.flight?.status
+  const live = describeFlightStatus(segment)
   const date = localDate(startAt, localTz)
   return (
     <View role="region" aria-label="Next Up">
@@ -24,7 +27,7 @@ export function NextUpCard({ segment, now, onPress }) {
             Next Up
           </Text>
           <Text variant="small" tone="onFeature" figures>
-            {formatCountdown(startAt, now)}
+            {live?.cancelled ? live.label : formatCountdown(startAt, now)}
           </Text>
         </View>
         <View style={[styles.body, driver && styles.besideCall]}>
@@ -40,6 +43,15 @@ export function NextUpCard({ segment, now, onPress }) {
                 summaryOf(segment),
               )}
             </Text>
+            {status && live && !live.cancelled && (
+              <Text variant="small" tone="featureAccent">
+                {dotted(
+                  live.label,
+                  status.terminal && `Terminal ${status.terminal}`,
+                  isStale(status, now) && statusAge(status, now),
+                )}
+              </Text>
+            )}
           </View>
         </View>
       </Touchable>

@@ -1,5 +1,74 @@
-// PENDING
 import { Hono } from 'hono'
+import { asServer } from '../database.js'
+import { logFailure, Refusal } from '../http.js'
+import { aeroDataBox } from './aeroDataBox.js'
+import { amadeus } from './amadeus.js'
+import { readJourney } from './legs.js'
 
-/** @param {import('../env.js').Env} _env */
-export const routes = (_env) => new Hono()
+/** @import { Env } from '../env.js' */
+/** @import { Booking, Flight, Provider } from './legs.js' */
+
+/** @typedef {Flight & { claim: string, wait_ms: number, rows: (Booking & { id: string, schedule: string })[] }} Poll */
+
+const PROVIDERS = new Map([
+  ['amadeus', amadeus],
+  ['aerodatabox', aeroDataBox],
+])
+
+// The network bunches calls that left evenly, so some of the limit is left unused.
+const SHARE_OF_LIMIT = 0.8
+
+/** @param {Env} env */
+function chooseProvider(env) {
+  if (!env.FLIGHT_API_KEY) throw new Refusal(503, 'Live flight status is off: FLIGHT_API_KEY is not set.')
+  const create = PROVIDERS.get(env.FLIGHT_PROVIDER?.toLowerCase() || 'amadeus')
+  if (!create) throw new Refusal(503, 'FLIGHT_PROVIDER must be amadeus or aerodatabox.')
+  return create(env)
+}
+
+/** @param {Env} env @param {Provider} provider */
+function callsPerSecond(env, provider) {
+  const limit = Number(env.FLIGHT_CALLS_PER_SECOND || provider.callsPerSecond)
+  if (!(limit > 0 && limit < Infinity))
+    throw new Refusal(503, 'FLIGHT_CALLS_PER_SECOND must be a number above 0.')
+  return limit * SHARE_OF_LIMIT
+}
+
+/** Records each flight as soon as its own reply is in. @param {Provider} provider @param {import('../database.js').Rpc} rpc @param {Poll} poll */
+async function pollFlight(provider, rpc, { rows, wait_ms, ...poll }) {
+  await new Promise((resolve) => setTimeout(resolve, wait_ms))
+  try {
+    const legs = await provider.legsOf(poll)
+    const results = rows.flatMap((row) => {
+      const result = readJourney(legs, row, poll.date)
+      return result ? { id: row.id, schedule: row.schedule, ...result } : []
+    })
+    if (results.length) await rpc('record_flight', { poll, results })
+    return true
+  } catch (cause) {
+    logFailure(new Error(`Polling ${poll.carrier} ${poll.number} on ${poll.date} failed.`, { cause }))
+    return false
+  }
+}
+
+/** A run is one batch: at most 50 flights, whose turns all come within 30 seconds. @param {Env} env */
+export function routes(env) {
+  const rpc = asServer(env)
+  /** @type {Provider | undefined} */
+  let kept
+
+  return new Hono().post('/jobs/flights', async (c) => {
+    const provider = (kept ??= chooseProvider(env))
+    const pace = { calls_per_second: callsPerSecond(env, provider) }
+    await provider.prepare?.().catch((cause) => {
+      throw new Refusal(502, 'The flight status provider did not accept our key, or did not answer.', {
+        cause,
+      })
+    })
+    /** @type {Poll[]} */
+    const polls = await rpc('claim_flights', pace)
+    const answered = await Promise.all(polls.map((poll) => pollFlight(provider, rpc, poll)))
+    if (polls.length) await rpc('start_flight_poll')
+    return c.json({ polled: polls.length, failed: answered.filter((ok) => !ok).length })
+  })
+}

@@ -11,17 +11,20 @@ import { DECLINES, METHODS } from './rules.js'
 export const button = (action, label, kind = '') =>
   html`<button class="button ${kind}" name="action" value="${action}">${label}</button>`
 
+/** @typedef {{ method: import('./rules.js').Method, card?: object, action: string, name: string }} Way */
+
 /** @param {Payment} payment */
 const waysToPay = ({ simulated }) =>
-  simulated.methods.flatMap((method) =>
-    method === 'creditcard'
-      ? CARDS.map((card) => ({
-          method,
-          card,
-          action: card.cardNumber,
-          name: `${card.cardLabel} ${card.cardNumber}`,
-        }))
-      : { method, card: undefined, action: method, name: METHODS[method].name },
+  simulated.methods.flatMap(
+    /** @returns {Way | Way[]} */ (method) =>
+      method === 'creditcard'
+        ? CARDS.map((card) => ({
+            method,
+            card,
+            action: card.cardNumber,
+            name: `${card.cardLabel} ${card.cardNumber}`,
+          }))
+        : { method, action: method, name: METHODS[method].name },
   )
 
 /** @param {Payment} payment @param {string} [problem] */

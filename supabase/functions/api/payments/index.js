@@ -46,10 +46,9 @@ export function routes(env) {
    */
   async function advance(caller, attempt, isNew) {
     const checkoutUrl = await settlement.settle(attempt, isNew).catch(logFailure)
-    return {
-      payment: await caller.rpc('get_payment', { payment_id: attempt.id }),
-      checkout_url: (attempt.started_by === caller.user.id && checkoutUrl) || null,
-    }
+    /** @type {{ state: string, mine: boolean }} */
+    const payment = await caller.rpc('get_payment', { payment_id: attempt.id })
+    return { payment, checkout_url: (payment.mine && payment.state === 'open' && checkoutUrl) || null }
   }
 
   return new Hono()
@@ -64,12 +63,12 @@ export function routes(env) {
       })
       return c.json(await advance(caller, attempt, is_new))
     })
-    .post('/payments/:id{[\\w-]+}/refresh', needsKey, async (c) => {
+    .post('/payments/:id/refresh', needsKey, async (c) => {
       const caller = await requireCaller(c, env)
-      const id = c.req.param('id')
-      const attempt =
-        (await caller.rpc('get_payment', { payment_id: id })) && (await settlement.attemptOf(id))
-      if (!attempt) throw new Refusal(404, 'This payment could not be found.')
+      const attempt = await settlement.attemptOf(c.req.param('id'))
+      if (!attempt || !(await caller.rpc('get_payment', { payment_id: attempt.id }))) {
+        throw new Refusal(404, 'This payment could not be found.')
+      }
       return c.json(await advance(caller, attempt))
     })
     .delete('/payment-methods/:id{[\\w-]+}', needsKey, async (c) => {

@@ -24,6 +24,8 @@ export class MollieRefusal extends Refusal {
   }
 }
 
+export class KeyRefusal extends Refusal {}
+
 /** @param {unknown} error */
 function nothingIfGone(error) {
   if (error instanceof MollieRefusal && GONE.includes(error.replyStatus)) return undefined
@@ -43,6 +45,9 @@ export function createMollie(env) {
       const reply = isAxiosError(cause) ? cause.response : undefined
       if (reply && [422, ...GONE].includes(reply.status) && reply.data?.detail) {
         throw new MollieRefusal(reply.data.detail, reply.status)
+      }
+      if (reply?.status === 401 || reply?.status === 403) {
+        throw new KeyRefusal(502, 'The payment provider did not accept the agency’s key.', { cause })
       }
       throw new Refusal(502, 'The payment provider did not answer. Please try again.', { cause })
     }

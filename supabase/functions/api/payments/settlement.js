@@ -1,5 +1,5 @@
 import { asServer } from '../database.js'
-import { createMollie, MollieRefusal } from './mollie.js'
+import { createMollie, KeyRefusal, MollieRefusal } from './mollie.js'
 import { readMandate, readPayment } from './readings.js'
 
 /** @import { MolliePayment } from './mollie.js' */
@@ -8,7 +8,6 @@ import { readMandate, readPayment } from './readings.js'
  * A payment as the database hands it to the server. `step` says what to do if Mollie's id is not known.
  * @typedef {object} Attempt
  * @property {string} id
- * @property {string | null} started_by
  * @property {string} state
  * @property {string} amount
  * @property {string} currency
@@ -21,6 +20,8 @@ import { readMandate, readPayment } from './readings.js'
  * @property {{ id: string, provider_ref: string | null, name: string, email: string } | null} customer
  * @property {'send' | 'look' | 'give_up' | 'none'} step
  */
+
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i
 
 /** Allows for Mollie's clock being behind the database's. */
 const CLOCK_MARGIN = 10 * 60_000
@@ -41,7 +42,8 @@ export function createSettlement(env) {
       : undefined)
 
   /** @param {unknown} id @returns {Promise<Attempt | null>} */
-  const attemptOf = (id) => rpc('get_payment_attempt', { payment_id: id })
+  const attemptOf = async (id) =>
+    UUID.test(String(id)) ? rpc('get_payment_attempt', { payment_id: id }) : null
 
   /** @param {Attempt} attempt */
   async function syncMethods({ customer }) {
@@ -99,6 +101,8 @@ export function createSettlement(env) {
     try {
       return await send(attempt)
     } catch (error) {
+      // On a retry a bad key says nothing of the earlier send, which may have had a good one.
+      if (isNew && error instanceof KeyRefusal) await abandon(attempt, error.message)
       if (!(error instanceof MollieRefusal)) throw error
       await syncMethods(attempt)
       await abandon(attempt, error.message)
@@ -130,8 +134,7 @@ export function createSettlement(env) {
     async settleByRef(providerRef) {
       const askedAt = new Date()
       const payment = await mollie.getPayment(providerRef)
-      const id = payment?.metadata?.paymentId
-      const attempt = typeof id === 'string' && (await attemptOf(id))
+      const attempt = await attemptOf(payment?.metadata?.paymentId)
       if (payment && attempt) await record(attempt, payment, askedAt)
     },
   }

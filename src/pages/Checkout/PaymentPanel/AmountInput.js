@@ -1,0 +1,50 @@
+import { useState } from 'react'
+import { LITERAL } from '../../../components/form/TextField'
+import { Input } from '../../../components/Input'
+import { messageOf } from '../../../utils/errors.js'
+import { balanceOf } from '../../../utils/invoices.js'
+import { formatAmount } from '../../../utils/money.js'
+import { readPaymentAmount } from '../../../utils/payments.js'
+
+/**
+ * A typed amount. It is dropped when the balance changes, since it was meant for the old one.
+ * @param {import('../../../utils/invoices.js').Invoice} invoice
+ */
+export function useTypedAmount(invoice) {
+  const balance = balanceOf(invoice)
+  const [typed, setTyped] = useState(
+    /** @type {{ text: string, balance: string, tried?: boolean } | null} */ (null),
+  )
+  const current = typed?.balance === balance ? typed : null
+  let amount
+  let error
+  try {
+    amount = current ? readPaymentAmount(current.text, balance, invoice.currency) : undefined
+  } catch (problem) {
+    error = current?.tried ? messageOf(problem) : undefined
+  }
+  return {
+    text: current?.text,
+    amount,
+    error,
+    hint: amount && `${formatAmount(amount, invoice.currency)} of ${formatAmount(balance, invoice.currency)}`,
+    label: `Amount in ${invoice.currency}`,
+    type: (/** @type {string} */ text) => setTyped({ text, balance }),
+    showProblem: () => setTyped(current && { ...current, tried: true }),
+    clear: () => setTyped(null),
+  }
+}
+
+/** @param {{ typed: ReturnType<typeof useTypedAmount> }} props */
+export function AmountInput({ typed: { label, text, hint, error, type } }) {
+  return (
+    <Input
+      {...LITERAL}
+      {...{ label, hint, error }}
+      autoFocus
+      inputMode="decimal"
+      value={text}
+      onChangeText={type}
+    />
+  )
+}

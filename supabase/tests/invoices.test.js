@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { LIMITS } from '../../src/utils/limits.js'
 import { formatAmount, sumAmounts } from '../../src/utils/money.js'
 import { flight, newAdvisor, newClient, newTrip, ok, refused, tour, withAgency } from './fixtures.js'
-import { invoiceInput, line, newInvoice, segmentLine } from './invoiceFixtures.js'
+import { approvedProposal, invoiceInput, line, newInvoice, segmentLine } from './invoiceFixtures.js'
 
 const agency = withAgency()
 
@@ -57,6 +57,33 @@ test('an invoice takes bookings, flight rows and other lines, and tells the clie
   assert.deepEqual(await alertsOf(agency.client, invoice), [
     `Invoice ${invoice.number} for “Japan” is ready: €18,440.00.`,
   ])
+})
+
+test('an approved proposal has one invoice, with its bookings and their commissions', async () => {
+  const [villa, free] = [priced('16800', { commission: '1680' }), tour({ start_at: '2027-04-02T09:00:00Z' })]
+  const trip = await newTrip(agency)
+  const proposal = await approvedProposal(agency, trip, [villa, free])
+  const invoice = await read({ id: proposal.invoice_id })
+  assert.deepEqual([invoice.total, invoice.currency, invoice.state], ['16800.00', 'EUR', 'open'])
+  assert.deepEqual(
+    invoice.lines.map(({ segment_id, amount }) => [segment_id, amount]),
+    [
+      [villa.id, '16800.00'],
+      [free.id, '0.00'],
+    ],
+  )
+  assert.equal((await commissionOf(invoice)).total, '1680.00')
+  assert.equal((await alertsOf(agency.client, invoice)).length, 1)
+  await refused(create(trip, [segmentLine(villa)]), 409, { message: /already on invoice/ })
+  const [again] = await agency.stack.sql('select private.open_invoice_for_proposal($1) as id', [proposal.id])
+  assert.equal(again.id, invoice.id)
+})
+
+test('a booking that is only proposed cannot be invoiced', async () => {
+  const offer = priced('10', { draft: { id: randomUUID() } })
+  const trip = await newTrip(agency, [tour(), offer])
+  assert.equal((await offered(trip)).includes(offer.id), false)
+  await refused(create(trip, [segmentLine(offer)]), 409, { message: /not booked yet/ })
 })
 
 test('the view gives an invoice to its two owners alone', async () => {

@@ -39,13 +39,11 @@ export const alertHistoryQuery = infiniteQueryOptions({
   gcTime: 0,
 })
 
+const LISTS = [newestAlertsQuery, alertHistoryQuery]
+
 /** @param {QueryClient} client @param {{ cancelRefetch: boolean }} options */
 const refetch = (client, options) =>
-  Promise.all(
-    [newestAlertsQuery, alertHistoryQuery].map(({ queryKey }) =>
-      client.invalidateQueries({ queryKey }, options),
-    ),
-  )
+  Promise.all(LISTS.map(({ queryKey }) => client.invalidateQueries({ queryKey }, options)))
 
 export const useUnreadAlerts = () =>
   useQuery({ ...newestAlertsQuery, select: ({ unread }) => unread }).data ?? 0
@@ -78,7 +76,7 @@ export function watchAlerts({ account, queryClient }) {
     if (running) return
     running = true
     while (again) {
-      again = queryClient.isFetching({ queryKey: newestAlertsQuery.queryKey }) > 0
+      again = LISTS.some(({ queryKey }) => queryClient.isFetching({ queryKey }))
       await refetch(queryClient, { cancelRefetch: false })
     }
     running = false

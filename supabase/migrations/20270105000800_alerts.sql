@@ -13,7 +13,7 @@ create table public.alerts (
 );
 create index on public.alerts (user_id, created_at desc, id desc);
 create index on public.alerts (user_id, created_at) where not read;
-create unique index one_unread_alert_a_thread on public.alerts (user_id, thread_id) where thread_id is not null and not read;
+create unique index one_alert_a_thread on public.alerts (user_id, thread_id) where thread_id is not null;
 create index on public.alerts (trip_id);
 create index on public.alerts (segment_id);
 
@@ -23,7 +23,7 @@ create policy "one's own" on public.alerts for select to authenticated
 grant select on public.alerts to authenticated, service_role;
 alter publication supabase_realtime add table public.alerts;
 
--- A thread's unread alert takes each new message's place, so a conversation is one line of the list.
+-- A thread has one alert, which each message renews, so that a conversation cannot bury a gate change.
 create function private.raise_alert(
   user_id text, kind text, message text, trip_id uuid default null, segment_id uuid default null,
   proposal_id uuid default null, invoice_id uuid default null, thread_id uuid default null
@@ -31,8 +31,8 @@ create function private.raise_alert(
 language sql set search_path = '' as $$
   insert into public.alerts (user_id, kind, text, trip_id, segment_id, proposal_id, invoice_id, thread_id)
   values (user_id, kind, message, trip_id, segment_id, proposal_id, invoice_id, thread_id)
-  on conflict (user_id, thread_id) where thread_id is not null and not read
-  do update set text = excluded.text, created_at = clock_timestamp()
+  on conflict (user_id, thread_id) where thread_id is not null
+  do update set text = excluded.text, read = false, created_at = clock_timestamp()
 $$;
 
 create function private.read_thread_alerts(user_id text, thread_id uuid) returns void

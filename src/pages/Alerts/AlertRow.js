@@ -17,9 +17,9 @@ import { dotted } from '../../utils/words.js'
 const ICONS = { flight: Plane, trip: Luggage, proposal: FileText, chat: MessageCircle, payment: CreditCard }
 
 /** Rows join up into one card, which `first` and `last` round off.
- * @param {{ alert: import('../../utils/alerts.js').Alert, tripTitle?: string, now: number, first: boolean,
+ * @param {{ alert: import('../../utils/alerts.js').Alert, about?: string, now: number, first: boolean,
  *   last: boolean, onPress: () => void }} props */
-export function AlertRow({ alert, tripTitle, now, first, last, onPress }) {
+export function AlertRow({ alert, about, now, first, last, onPress }) {
   const styles = useStyles()
   const { kind, text, createdAt, read } = alert
   return (
@@ -36,7 +36,7 @@ export function AlertRow({ alert, tripTitle, now, first, last, onPress }) {
           <Text tone={read ? 'muted' : 'text'} numberOfLines={kind === 'chat' ? 3 : undefined}>
             {text}
           </Text>
-          <Text variant="small">{dotted(timeAgo(createdAt, now), tripTitle)}</Text>
+          <Text variant="small">{dotted(timeAgo(createdAt, now), about)}</Text>
         </View>
         <View style={styles.chevron}>
           {subjectOf(alert) && <Icon icon={ChevronRight} size={18} tone="muted" />}

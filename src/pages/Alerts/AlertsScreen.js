@@ -17,14 +17,18 @@ import { useOnline } from '../../stores/connection'
 import { useTrips } from '../../stores/trips'
 import { subjectOf } from '../../utils/alerts.js'
 import { messageOf } from '../../utils/errors.js'
+import { dotted } from '../../utils/words.js'
 import { AlertRow } from './AlertRow'
 
-/** @param {{ onBack?: () => void, emptyMessage: string }} props */
-export function AlertsScreen({ onBack, emptyMessage }) {
+/** @param {{ onBack?: () => void, emptyMessage: string, clients?: { id: string, name: string }[] }} props */
+export function AlertsScreen({ onBack, emptyMessage, clients }) {
   const navigation = useNavigation()
   const { newest, alerts, saved, older, markRead } = useAlertList()
   const trips = useTrips().data
-  const tripTitles = useMemo(() => new Map(trips?.map(({ id, title }) => [id, title])), [trips])
+  const tripLabels = useMemo(() => {
+    const names = new Map(clients?.map(({ id, name }) => [id, name]))
+    return new Map(trips?.map(({ id, clientId, title }) => [id, dotted(names.get(clientId), title)]))
+  }, [clients, trips])
   const now = useNow()
   const online = useOnline()
   const unread = newest.data?.unread
@@ -72,7 +76,7 @@ export function AlertsScreen({ onBack, emptyMessage }) {
             <Column>
               <AlertRow
                 alert={item}
-                tripTitle={tripTitles.get(item.tripId ?? '')}
+                about={tripLabels.get(item.tripId ?? '')}
                 now={now}
                 first={index === 0}
                 last={index === alerts.length - 1}

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable'
 
 /** @import { InvoiceSummary } from '../utils/invoices.js' */
 
-/** Unlike a booking, an invoice has no place, so its date is the device's. @param {InvoiceSummary} invoice */
+/** Unlike a booking, an invoice has no place, so its date is the device's. @param {{ createdAt: string }} record */
 export function issuedOn({ createdAt }) {
   const [, month, day, year] = new Date(createdAt).toDateString().split(' ')
   return `${Number(day)} ${month} ${year}`

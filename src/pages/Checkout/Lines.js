@@ -14,11 +14,12 @@ const SHOWN_AT_FIRST = 8
 const CHANGES = { cancelled: 'Since cancelled', repriced: 'Since repriced' }
 
 /**
- * A card of amounts and their total.
+ * A card of amounts and their total, which is `plainTotal` where a larger balance follows it.
  * @param {{ lines: (Pick<InvoiceLine, 'id' | 'description' | 'amount'> & Partial<InvoiceLine>)[], total: string,
- *   currency: string, title?: string, totalLabel?: string, children?: import('react').ReactNode }} props
+ *   currency: string, title?: string, totalLabel?: string, plainTotal?: boolean,
+ *   children?: import('react').ReactNode }} props
  */
-export function Lines({ lines, total, currency, title, totalLabel = 'Total', children }) {
+export function Lines({ lines, total, currency, title, totalLabel = 'Total', plainTotal, children }) {
   const [showsAll, setShowsAll] = useState(false)
   const shown = showsAll ? lines : lines.filter((line, index) => index < SHOWN_AT_FIRST || line.segmentChange)
   return (
@@ -42,10 +43,10 @@ export function Lines({ lines, total, currency, title, totalLabel = 'Total', chi
       )}
       {lines.length > 0 && <Divider />}
       <View style={styles.line}>
-        <Text variant="strong" style={styles.about}>
+        <Text variant={plainTotal ? 'small' : 'strong'} style={styles.about}>
           {totalLabel}
         </Text>
-        <Text variant="heading" figures selectable>
+        <Text variant={plainTotal ? 'body' : 'heading'} figures selectable>
           {formatAmount(total, currency)}
         </Text>
       </View>

@@ -1,14 +1,11 @@
 import { useState } from 'react'
-import { Button } from '../../components/Button'
 import { ConfirmDialog } from '../../components/Dialog'
-import { useOnline } from '../../stores/connection'
 import { useVoidInvoice } from '../../stores/invoices'
-import { messageOf, NEEDS_CONNECTION } from '../../utils/errors.js'
-import { dotted } from '../../utils/words.js'
+import { messageOf } from '../../utils/errors.js'
+import { OnlineButton } from '../OnlineButton'
 
 /** @param {{ invoice: import('../../utils/invoices.js').Invoice }} props */
 export function VoidAction({ invoice }) {
-  const online = useOnline()
   const { mutate, reset, isPending, error } = useVoidInvoice()
   const [asking, setAsking] = useState(false)
   function close() {
@@ -17,12 +14,7 @@ export function VoidAction({ invoice }) {
   }
   return (
     <>
-      <Button
-        kind="danger"
-        label={dotted('Void invoice', !online && NEEDS_CONNECTION)}
-        disabled={!online}
-        onPress={() => setAsking(true)}
-      />
+      <OnlineButton kind="danger" label="Void invoice" onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmDialog
           title={`Void invoice ${invoice.number}?`}

@@ -5,15 +5,17 @@ import { issuedOn } from '../../components/InvoiceRow'
 import { Notice } from '../../components/Notice'
 import { QueryState } from '../../components/QueryState'
 import { Heading, Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
+import { space } from '../../components/theme'
 import { useNow } from '../../stores/clock'
 import { useOnline } from '../../stores/connection'
 import { useInvoice } from '../../stores/invoices'
 import { useAccount } from '../../stores/session'
-import { canVoid, invoiceStatus, outdatedWarning } from '../../utils/invoices.js'
+import { canVoid, invoiceStatus, isZero, outdatedWarning } from '../../utils/invoices.js'
 import { dotted } from '../../utils/words.js'
-import { CheckoutScreen } from './CheckoutScreen'
 import { CommissionPanel } from './CommissionPanel'
 import { Lines } from './Lines'
+import { PaymentPanel } from './PaymentPanel'
 import { VoidAction } from './VoidAction'
 
 /** @param {import('../routes').PageProps<'Checkout'>} props */
@@ -36,22 +38,35 @@ export default function Checkout({ route, navigation }) {
   const warning = outdatedWarning(invoice, user.role)
   const voidAction = isAdvisor && canVoid(invoice) && <VoidAction invoice={invoice} />
   return (
-    <CheckoutScreen key={invoice.id} onBack={navigation.goBack}>
-      <Heading
-        eyebrow={dotted(`Invoice ${invoice.number}`, invoice.tripTitle)}
-        title="Checkout"
-        subtitle={dotted(isAdvisor && invoice.clientName, `Issued ${issuedOn(invoice)}`, invoice.currency)}
-      />
-      <View style={{ alignItems: 'flex-start' }}>
-        <Chip {...invoiceStatus(invoice)} />
-      </View>
-      {isVoid && <Notice tone="muted">This invoice is void. There is nothing to pay on it.</Notice>}
-      {!!warning && <Notice tone="warning">{warning}</Notice>}
-      {!!warning && voidAction}
-      <Lines lines={invoice.lines} total={invoice.total} currency={invoice.currency} />
-      {isAdvisor && !user.hideCommissions && <CommissionPanel invoice={invoice} />}
-      {!warning && voidAction}
-      {!online && <Freshness online={false} saved now={now} updatedAt={query.dataUpdatedAt} />}
-    </CheckoutScreen>
+    <PaymentPanel key={invoice.id} invoice={invoice}>
+      {({ balance, ways, footer }) => (
+        <Screen onBack={navigation.goBack} footer={footer}>
+          <View style={{ gap: space.xs }}>
+            <Heading eyebrow={dotted(`Invoice ${invoice.number}`, invoice.tripTitle)} title="Checkout" />
+            <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}>
+              <Text variant="small" style={{ flex: 1 }}>
+                {dotted(isAdvisor && invoice.clientName, `Issued ${issuedOn(invoice)}`, invoice.currency)}
+              </Text>
+              <Chip {...invoiceStatus(invoice)} />
+            </View>
+          </View>
+          {isVoid && <Notice tone="muted">This invoice is void. There is nothing to pay on it.</Notice>}
+          {!!warning && <Notice tone="warning">{warning}</Notice>}
+          {!!warning && voidAction}
+          <Lines
+            lines={invoice.lines}
+            total={invoice.total}
+            currency={invoice.currency}
+            plainTotal={!isZero(invoice.amountPaid)}
+          >
+            {balance}
+          </Lines>
+          {ways}
+          {isAdvisor && !user.hideCommissions && <CommissionPanel invoice={invoice} />}
+          {!warning && voidAction}
+          {!online && <Freshness online={false} saved now={now} updatedAt={query.dataUpdatedAt} />}
+        </Screen>
+      )}
+    </PaymentPanel>
   )
 }

@@ -21,7 +21,7 @@ export const itineraryQuery = (tripId) =>
   })
 
 /** Puts a newer copy of one trip into the list. @param {QueryClient} client @param {Trip & Partial<Itinerary>} newer */
-export function noteTrip(client, { segments: _segments, ...trip }) {
+export function noteTrip(client, { segments: _segments, openProposals: _openProposals, ...trip }) {
   const list = client.getQueryState(tripsQuery.queryKey)
   const known = list?.data?.find(({ id }) => id === trip.id)
   if (!list?.data || (known && known.revision >= trip.revision)) return

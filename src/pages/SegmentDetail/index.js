@@ -44,6 +44,11 @@ export default function SegmentDetail({ route, navigation }) {
 
   const { flight, driver } = segment
   const state = query.data?.status === 'cancelled' ? 'cancelled' : segment.state
+  const proposalId = state === 'proposed' && segment.proposalId
+  const inDraft = query.data?.openProposals.some(
+    (proposal) => proposal.id === proposalId && proposal.state === 'draft',
+  )
+  const editable = user.role === 'advisor' && (state === 'booked' || inDraft)
   return (
     <Screen
       eyebrow={
@@ -52,13 +57,23 @@ export default function SegmentDetail({ route, navigation }) {
       title={segment.title}
       onBack={navigation.goBack}
       footer={
-        user.role === 'advisor' &&
-        state !== 'cancelled' && (
-          <Button
-            label="Edit segment"
-            icon={Pencil}
-            onPress={() => navigation.navigate('SegmentEditor', { tripId, segmentId })}
-          />
+        (editable || proposalId) && (
+          <>
+            {proposalId && (
+              <Button
+                kind={editable ? 'secondary' : 'primary'}
+                label="View proposal"
+                onPress={() => navigation.navigate('Proposal', { proposalId })}
+              />
+            )}
+            {editable && (
+              <Button
+                label="Edit segment"
+                icon={Pencil}
+                onPress={() => navigation.navigate('SegmentEditor', { tripId, segmentId })}
+              />
+            )}
+          </>
         )
       }
     >

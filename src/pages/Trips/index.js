@@ -9,12 +9,15 @@ import { Text } from '../../components/Text'
 import { space, useWide } from '../../components/theme'
 import { useNow } from '../../stores/clock'
 import { useOnline } from '../../stores/connection'
+import { usePendingCountByTrip } from '../../stores/proposals'
 import { useFreshness, useItineraries, useTrips } from '../../stores/trips'
 import { nextUp } from '../../utils/nextUp.js'
 import { splitTrips, tripStanding, tripSummary } from '../../utils/trips.js'
-import { greeting } from '../../utils/words.js'
+import { count, greeting } from '../../utils/words.js'
 import { NextUpCard } from './NextUpCard'
 import { TripCard } from './TripCard'
+
+/** @import { Trip } from '../../utils/types.js' */
 
 /** @param {import('../routes').TabProps} props */
 export default function Trips({ navigation }) {
@@ -25,20 +28,24 @@ export default function Trips({ navigation }) {
   const { upcoming, past } = useMemo(() => splitTrips(trips.data ?? []), [trips.data])
   const itineraries = useItineraries(upcoming)
   const freshness = useFreshness(upcoming.map(({ id }) => id))
+  const pending = usePendingCountByTrip()
   const next = useMemo(() => nextUp(itineraries, now), [itineraries, now])
 
-  /** @param {import('../../utils/types.js').Trip[]} list @param {(index: number) => number} coverHeight */
+  /** @param {Trip} trip @returns {import('../../components/Chip').Status} */
+  function standingOf(trip) {
+    const proposals = pending.get(trip.id)
+    if (proposals) return { label: count(proposals, 'proposal'), tone: 'warning' }
+    return tripStanding(trip, now, itineraries.find(({ id }) => id === trip.id)?.segments[0]?.localTz)
+  }
+
+  /** @param {Trip[]} list @param {(index: number) => number} coverHeight */
   const cards = (list, coverHeight) => (
     <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -space.sm }}>
       {list.map((trip, index) => (
         <View key={trip.id} style={{ width: wide ? '50%' : '100%', padding: space.sm }}>
           <TripCard
             trip={trip}
-            standing={tripStanding(
-              trip,
-              now,
-              itineraries.find(({ id }) => id === trip.id)?.segments[0]?.localTz,
-            )}
+            standing={standingOf(trip)}
             summary={tripSummary(trip, now)}
             coverHeight={coverHeight(index)}
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}

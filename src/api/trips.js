@@ -5,6 +5,7 @@ import { call } from './database'
 /**
  * @typedef {{ trip: Trip, segments: Segment[], flightRows: (FlightRow & { segmentId: string })[],
  *   drivers: (Driver & { segmentId: string })[],
+ *   openProposals: Itinerary['openProposals'], advisorOnly: { segmentId: string, commission: string }[],
  *   flightStatuses: import('../utils/flightStatus.js').FlightStatus[] }} FlatItinerary
  */
 
@@ -25,9 +26,12 @@ const ABSENT = {
 }
 
 /** @param {string} name @param {object} args @returns {Promise<Itinerary>} */
-async function callForItinerary(name, args) {
+export async function callForItinerary(name, args) {
   /** @type {FlatItinerary} */
-  const { trip, segments, flightRows, drivers, flightStatuses } = await call(name, args)
+  const { trip, segments, flightRows, drivers, flightStatuses, openProposals, advisorOnly } = await call(
+    name,
+    args,
+  )
   const statusOf = new Map(flightStatuses.map((status) => [status.flightRowId, status]))
   const flightOf = new Map(
     flightRows.map(({ segmentId, ...row }) => [segmentId, { ...row, status: statusOf.get(row.id) ?? null }]),
@@ -35,11 +39,14 @@ async function callForItinerary(name, args) {
   const driverOf = new Map(
     drivers.map(({ segmentId, name, phone, vehicle = null }) => [segmentId, { name, phone, vehicle }]),
   )
+  const extraOf = new Map(advisorOnly.map(({ segmentId, ...extra }) => [segmentId, extra]))
   return {
     ...trip,
+    openProposals,
     segments: segments.map((segment) => ({
       ...ABSENT,
       ...segment,
+      ...extraOf.get(segment.id),
       flight: flightOf.get(segment.id) ?? null,
       driver: driverOf.get(segment.id) ?? null,
     })),

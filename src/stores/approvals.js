@@ -15,7 +15,8 @@ import { followAction } from './proposalCache'
  * @property {number} [until] When Undo ends, by this device's clock.
  * @property {Promise<unknown>} [recorded] Settles once the server has answered the tap.
  * @property {boolean} [undoing]
- * @property {string} [error]
+ * @property {string} [approveError]
+ * @property {string} [undoError]
  */
 
 /** By proposal id. */
@@ -24,10 +25,10 @@ export const useTaps = create(() => /** @type {Record<string, Tap | undefined>} 
 /** @param {string} id @param {Tap} [tap] */
 const setTap = (id, tap) => useTaps.setState({ [id]: tap })
 
-/** @param {string} id @param {unknown} error @param {string} ifNoReply */
-function fail(id, error, ifNoReply) {
+/** @param {unknown} error @param {string} ifNoReply */
+function explain(error, ifNoReply) {
   reportError(error)
-  setTap(id, { error: kindOf(error) === 'offline' ? `${NEEDS_CONNECTION}. ${ifNoReply}` : messageOf(error) })
+  return kindOf(error) === 'offline' ? `${NEEDS_CONNECTION}. ${ifNoReply}` : messageOf(error)
 }
 
 /**
@@ -51,7 +52,9 @@ export async function approve(client, proposal) {
     const { commitAt, skew } = await recorded
     if (commitAt) await new Promise((resolve) => setTimeout(resolve, toMs(commitAt) - skew - Date.now()))
   } catch (error) {
-    return fail(id, error, 'If your approval got through, it will show here.')
+    if (isCurrent())
+      setTap(id, { approveError: explain(error, 'If your approval got through, it will show here.') })
+    return
   }
   if (!isCurrent()) return
   await followAction(client, proposal, api.commitApproval(id)).catch(reportError)
@@ -70,6 +73,8 @@ export async function undo(client, proposal) {
     await followAction(client, proposal, api.undoApproval(id))
     setTap(id)
   } catch (error) {
-    fail(id, error, 'The approval may not have been undone. Check here, or ask your advisor.')
+    setTap(id, {
+      undoError: explain(error, 'The approval may not have been undone. Check here, or ask your advisor.'),
+    })
   }
 }

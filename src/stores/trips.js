@@ -1,5 +1,6 @@
 import { useMutation, useQueries, useQuery, useQueryClient } from '@tanstack/react-query'
 import * as api from '../api/trips'
+import { refreshProposals } from './proposalCache'
 import { useAreSaved } from './savedQueries'
 import { itineraryQuery, noteItinerary, tripsQuery } from './tripCache'
 
@@ -33,11 +34,14 @@ export function useFreshness(tripIds) {
 }
 
 /** @template Args @param {(args: Args) => Promise<Itinerary>} action */
-function useTripAction(action) {
+export function useTripAction(action) {
   const client = useQueryClient()
   return useMutation({
     mutationFn: (/** @type {Args} */ args) => action(args),
-    onSuccess: (itinerary) => noteItinerary(client, itinerary),
+    onSuccess(itinerary) {
+      noteItinerary(client, itinerary)
+      refreshProposals(client)
+    },
   })
 }
 

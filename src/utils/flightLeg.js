@@ -22,6 +22,7 @@ import { isBlank } from './typedText.js'
  * @property {import('./moments.js').MomentValues} arrival
  * @property {import('./types.js').Cabin} cabin
  * @property {string} fare
+ * @property {string} commission
  */
 
 /** @param {AirportValue} value */
@@ -38,6 +39,7 @@ export const blankLeg = (id, date) => ({
   arrival: blankMoment(),
   cabin: 'business',
   fare: '',
+  commission: '',
 })
 
 /** The next leg leaves from where and when this one lands. @param {LegValues} leg @param {string} id @param {string} from @returns {LegValues} */
@@ -56,7 +58,7 @@ export function connectingLeg(leg, id, from) {
  * @param {import('./types.js').Segment} segment @param {import('./types.js').FlightRow} flight
  * @returns {LegValues}
  */
-export function legValues({ id, localTz, endTz, currency }, flight) {
+export function legValues({ id, localTz, endTz, currency, commission }, flight) {
   const arrivalTz = endTz ?? localTz
   const arrival = momentValues(flight.arrivesAt, arrivalTz)
   const suggested = attempt(() => suggestDate(flight.departsAt, arrival.time, arrivalTz))
@@ -70,6 +72,7 @@ export function legValues({ id, localTz, endTz, currency }, flight) {
     arrival: suggested === localDate(flight.arrivesAt, arrivalTz) ? { ...arrival, date: '' } : arrival,
     cabin: flight.cabin,
     fare: amountToText(flight.fare, currency),
+    commission: commission ? amountToText(commission, currency) : '',
   }
 }
 

@@ -1,5 +1,15 @@
 import { CABIN_LABELS, endZone, flightCode, isStay, nightsOf } from './segments.js'
-import { formatCountdown, formatDateRange, HOUR, localDate, localTime, timeAgo, toMs } from './time.js'
+import {
+  formatCountdown,
+  formatDate,
+  formatDateRange,
+  HOUR,
+  localDate,
+  localTime,
+  timeAgo,
+  toMs,
+  zoneLabel,
+} from './time.js'
 import { capitalise, count, dotted } from './words.js'
 
 /** @import { FlightRow, Segment, Trip } from './types.js' */
@@ -66,6 +76,10 @@ export function timeLeft(expiresAt, now) {
   return `in ${Math.floor(seconds / 60)} min ${String(seconds % 60).padStart(2, '0')} s`
 }
 
+/** "Thu 7 Jan, 14:00 London time". @param {string} instant @param {string} tz */
+export const formatDeadline = (instant, tz) =>
+  `${formatDate(localDate(instant, tz))}, ${localTime(instant, tz)} ${zoneLabel(tz)} time`
+
 /** The countdown of a pending proposal, or the age of any other. @param {Proposal} proposal @param {number} now */
 export function timingOf(proposal, now) {
   const { commitAt, expiresAt, closedAt, createdAt, skew } = proposal
@@ -81,7 +95,10 @@ export function describeLine(line, now) {
   const first = localDate(startAt, localTz)
   if (isStay(line) && endAt) {
     const nights = nightsOf(/** @type {Segment} */ (line))
-    return dotted(formatDateRange(first, localDate(endAt, endZone(line)), today), nights > 0 && count(nights, 'night'))
+    return dotted(
+      formatDateRange(first, localDate(endAt, endZone(line)), today),
+      nights > 0 && count(nights, 'night'),
+    )
   }
   return dotted(
     formatDateRange(first, first, today),

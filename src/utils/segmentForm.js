@@ -5,6 +5,7 @@ import { LIMITS } from './limits.js'
 import { blankMoment, momentValues } from './moments.js'
 import { amountToText, parseAmount } from './money.js'
 import { countryOfPhone, formatPhone, parsePhone } from './phone.js'
+import { readDraft, readSegmentCommission } from './segmentOffer.js'
 import { isStay } from './segments.js'
 import { readSchedule } from './segmentSchedule.js'
 import { addDays, localDate } from './time.js'
@@ -19,7 +20,8 @@ import { countriesOf, whereabouts } from './whereabouts.js'
 /**
  * The Segment Editor as typed. It holds every type's fields, so changing the type loses nothing.
  * @typedef {Record<'id' | 'title' | 'supplier' | 'confirmationNo' | 'address' | 'dropOffAddress' | 'notes'
- *   | 'price' | 'currency', string> & {
+ *   | 'price' | 'commission' | 'currency' | 'draftId' | 'newDraftId' | 'draftTitle', string> & {
+ *   state: 'proposed' | 'booked',
  *   version: number | null,
  *   type: import('./types.js').SegmentType,
  *   start: import('./moments.js').MomentValues,
@@ -30,6 +32,7 @@ import { countriesOf, whereabouts } from './whereabouts.js'
  *   contacts: Contact[],
  *   legs: import('./flightLeg.js').LegValues[],
  * }} SegmentValues A blank `zone` is where the traveller is by then, and a blank `endZone` is the same zone.
+ *   `draftId` is one of the trip's drafts, or `newDraftId`.
  */
 
 /** @typedef {ReturnType<typeof segmentContext>} SegmentContext */
@@ -40,13 +43,18 @@ const HOME_CURRENCIES = { AE: 'AED', AU: 'AUD', CA: 'CAD', CH: 'CHF', GB: 'GBP',
 /**
  * What the rest of the trip says about the segment being typed.
  * @param {import('./types.js').Itinerary} itinerary
- * @param {{ segmentId?: string, advisorPhone?: string | null }} [editor]
+ * @param {{ segmentId?: string, advisorPhone?: string | null, hideCommissions?: boolean }} [editor]
  */
-export function segmentContext({ segments, startDate, destinationTz }, { segmentId, advisorPhone } = {}) {
+export function segmentContext(
+  { segments, openProposals = [], startDate, destinationTz },
+  { segmentId, advisorPhone, hideCommissions } = {},
+) {
   const others = segments.filter(({ id, state }) => id !== segmentId && state !== 'cancelled')
   const homeCountry = countryOfPhone(advisorPhone)
   return {
     others,
+    drafts: openProposals.filter(({ state }) => state === 'draft'),
+    hideCommissions,
     room: LIMITS.segmentsPerTrip - segments.filter(({ id }) => id !== segmentId).length,
     firstDate: startDate,
     from: addDays(startDate, -90),
@@ -56,10 +64,25 @@ export function segmentContext({ segments, startDate, destinationTz }, { segment
   }
 }
 
-/** @param {{ id: string, date?: string, currency: string }} start @returns {SegmentValues} */
-export const blankSegment = ({ id, date, currency }) => ({
+/**
+ * @param {{ id: string, date?: string, currency: string }
+ *   & Partial<Pick<SegmentValues, 'state' | 'draftId' | 'newDraftId'>>} start
+ * @returns {SegmentValues}
+ */
+export const blankSegment = ({
+  id,
+  date,
+  currency,
+  state = 'booked',
+  newDraftId = id,
+  draftId = newDraftId,
+}) => ({
   id,
   version: null,
+  state,
+  draftId,
+  newDraftId,
+  draftTitle: '',
   type: 'flight',
   title: '',
   start: blankMoment(date),
@@ -72,16 +95,23 @@ export const blankSegment = ({ id, date, currency }) => ({
   supplier: '',
   confirmationNo: '',
   price: '',
+  commission: '',
   currency,
   contacts: [],
   notes: '',
   legs: [blankLeg(id, date)],
 })
 
-/** @param {Segment} segment @returns {SegmentValues} */
-export function segmentValues(segment) {
+/** @param {Segment} segment @param {string} [newDraftId] @returns {SegmentValues} */
+export function segmentValues(segment, newDraftId) {
   const { id, currency, driver, flight, startAt, endAt, localTz, endTz } = segment
-  const blank = blankSegment({ id, currency })
+  const blank = blankSegment({
+    id,
+    currency,
+    newDraftId,
+    state: segment.state === 'proposed' ? 'proposed' : 'booked',
+    draftId: segment.proposalId ?? undefined,
+  })
   const shared = {
     ...blank,
     version: segment.version,
@@ -108,6 +138,7 @@ export function segmentValues(segment) {
       ? { name: driver.name, phone: formatPhone(driver.phone), vehicle: driver.vehicle ?? '' }
       : blank.driver,
     price: segment.price ? amountToText(segment.price, currency) : '',
+    commission: segment.commission ? amountToText(segment.commission, currency) : '',
   }
 }
 
@@ -170,6 +201,12 @@ function readFlights(read, values, context) {
       address: isSaved ? read('address', () => parseProse(values.address, LIMITS.address)) : null,
       dropOffAddress: null,
       price: row.fare,
+      commission: readSegmentCommission(
+        read,
+        `legs[${index}].commission`,
+        { text: leg.commission, price: row.fare, currency: values.currency },
+        context,
+      ),
       driver: null,
       flight: { ...row, departsAt: departure.instant, arrivesAt: arrival.instant },
     }
@@ -184,6 +221,8 @@ function readOther(read, values, context) {
     ...readPerson(within(read, 'driver'), values.driver, phoneCountries(start.tz, context).driver),
     vehicle: read('driver.vehicle', () => parseProse(values.driver.vehicle, LIMITS.title)),
   })
+  const { currency } = values
+  const price = isBlank(values.price) ? null : read('price', () => parseAmount(values.price, currency))
   return {
     ...readBooking(read, values, start.tz, context),
     id: values.id,
@@ -197,7 +236,13 @@ function readOther(read, values, context) {
     dropOffAddress: isTransfer
       ? read('dropOffAddress', () => parseProse(values.dropOffAddress, LIMITS.address))
       : null,
-    price: isBlank(values.price) ? null : read('price', () => parseAmount(values.price, values.currency)),
+    price,
+    commission: readSegmentCommission(
+      read,
+      'commission',
+      { text: values.commission, price, currency },
+      context,
+    ),
     driver: isTransfer && !isUnused(values.driver) ? readDriver() : null,
     flight: null,
   }
@@ -217,7 +262,8 @@ export function readSegmentForm(values, context) {
       refuse(`A trip holds up to ${LIMITS.segmentsPerTrip.toLocaleString('en')} segments.`),
     )
   }
-  return { ...result(drafts), drafts }
+  const draft = readDraft(read, values, context, drafts)
+  return { ...result(drafts.map((segment) => ({ ...segment, draft }))), drafts }
 }
 
 /** @typedef {ReturnType<typeof readOther> | ReturnType<typeof readFlights>[number]} Draft */
@@ -232,6 +278,7 @@ const LEG_FIELDS = {
   arrivesAt: 'arrival.time',
   endAt: 'arrival.time',
   price: 'fare',
+  commission: 'commission',
 }
 
 /** The form's field for one that the server names. @param {string} field @param {SegmentValues} values */

@@ -10,7 +10,10 @@ import { isBlank } from './typedText.js'
 export const mayEndElsewhere = (type) => type !== 'hotel' && type !== 'dining'
 
 /** Half-typed text such as "est" or "GB" is also a zone to the library. @param {string} tz */
-const isZoneName = (tz) => /\/|^UTC$/.test(tz) && attempt(() => zoneOf(tz).name) === tz
+export const readZone = (tz) =>
+  /\/|^UTC$/.test(tz) && attempt(() => zoneOf(tz).name) === tz
+    ? tz
+    : refuse('Choose a time zone from the list.')
 
 /** A dinner from 21:00 to 00:30 ends the next day. One from 19:00 to 18:00 is a slip. @param {string} start @param {string} time @param {string} tz */
 function suggestEndDate(start, time, tz) {
@@ -27,8 +30,7 @@ function suggestEndDate(start, time, tz) {
  */
 export function readSchedule(read, values, { from, firstDate, zonesAt }) {
   /** @param {string} field @param {string} tz */
-  const known = (field, tz) =>
-    read(field, () => (isZoneName(tz) ? tz : refuse('Choose a time zone from the list.')))
+  const known = (field, tz) => read(field, () => readZone(tz))
   /** @param {string | undefined} date @param {string | undefined} time */
   const possibleZones = (date, time) => {
     const zones = zonesAt(date ?? firstDate, time ?? '12:00')

@@ -86,13 +86,17 @@
  * @property {string | null} notes
  * @property {string | null} price
  * @property {string} currency
+ * @property {string} [commission] Part of the price. Only an advisor receives it.
  * @property {string | null} proposalId
  * @property {number} version
  * @property {FlightRow | null} flight
  * @property {Driver | null} driver
  */
 
-/** @typedef {Trip & { segments: Segment[] }} Itinerary A trip with its segments, in order of `startAt`. */
+/**
+ * A trip with its segments, in order of `startAt`, and its proposals that are drafts or pending.
+ * @typedef {Trip & { segments: Segment[], openProposals: import('./proposals.js').OpenProposal[] }} Itinerary
+ */
 
 /**
  * What the advisor saves. The id is made on the device, so a repeated save is the same record, and
@@ -107,10 +111,12 @@
  */
 
 /**
- * For a flight, the database takes the title, times, zones and price from the flight row.
+ * For a flight, the database takes the title, times, zones and price from the flight row. With no `draft`
+ * it is already booked. A draft that does not exist yet is made, and named after the segment if it has no title.
  * @typedef {Pick<Segment, 'id' | 'type' | 'startAt' | 'endAt' | 'localTz' | 'endTz' | 'title' | 'supplier'
  *   | 'contacts' | 'confirmationNo' | 'address' | 'dropOffAddress' | 'notes' | 'price' | 'currency' | 'driver'>
- *   & { version: number | null, flight: FlightRowInput | null }} SegmentInput
+ *   & { version: number | null, flight: FlightRowInput | null, commission: string | null,
+ *   draft: { id: string, title: string | null } | null }} SegmentInput
  */
 
 /** @typedef {Pick<Person, 'name' | 'email' | 'phone'>} ClientInput */

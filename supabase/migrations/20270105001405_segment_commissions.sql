@@ -10,16 +10,11 @@ language plpgsql set search_path = '' as $$
 declare
   typed text := case when input -> 'commission' is null
     then private.commission_of(segment.id)::text else input ->> 'commission' end;
-  amount numeric;
 begin
   if typed is null then
     return null;
   end if;
-  amount := private.read_amount(typed, private.read_currency(segment.currency), 'commission');
-  if amount > coalesce(segment.price, 0) then
-    perform private.refuse(400, 'The commission is part of the price, so it cannot be more than that.', 'commission');
-  end if;
-  return amount;
+  return private.read_commission(typed, segment.price, private.read_currency(segment.currency), 'commission');
 end $$;
 
 create function private.store_commission(segment public.segments, amount numeric) returns void

@@ -34,6 +34,7 @@ begin
 end $$;
 
 -- One page. Drafts come first, then those awaiting an answer, then the rest, each newest first.
+-- One that has just been answered keeps its place for a while, so that it does not jump away from the finger.
 create function public.list_proposals(state text default null, trip_id uuid default null, skip int default 0)
 returns json
 language plpgsql stable set search_path = '' as $$
@@ -47,7 +48,9 @@ declare
       and (list_proposals.state is null or list_proposals.state = case
         -- private.state_now, written out: a call for each row would take most of the time.
         when p.state = 'pending' and p.commit_at is null and p.expires_at <= now() then 'expired' else p.state end)
-    order by p.state = 'draft' desc, p.state = 'pending' desc, coalesce(p.closed_at, p.sent_at, p.created_at) desc, p.id
+    order by p.state = 'draft' desc,
+      case when p.state = 'pending' or p.answered_at > now() - interval '10 minutes' then p.sent_at end desc nulls last,
+      coalesce(p.closed_at, p.created_at) desc, p.id
     offset greatest(skip, 0) limit size + 1);
 begin
   if caller is null then

@@ -102,12 +102,11 @@ begin
     if cardinality(draft.currencies) > 1 then
       perform private.refuse(
         400, format('A proposal has one currency, and “%s” would mix %s. Use one, or start another proposal.',
-          draft.title, array_to_string(draft.currencies, ' and ')),
-        'currency');
+          draft.title, array_to_string(draft.currencies, ' and ')));
     elsif jsonb_array_length(draft.lines) > most then
       perform private.refuse(400, format('A proposal can hold at most %s segments.', most));
     elsif draft.total >= 1e12 then
-      perform private.refuse(400, format('The total of “%s” would be too large.', draft.title), 'price');
+      perform private.refuse(400, format('The total of “%s” would be too large.', draft.title));
     end if;
     update public.proposals p
     set currency = c.code, total = round(draft.total, c.places), lines = draft.lines

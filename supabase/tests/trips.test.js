@@ -29,7 +29,10 @@ test('a new trip is a draft that takes its city and zone from the airport', asyn
       revision: 1,
     },
     segments: [],
+    open_proposals: [],
+    advisor_only: [],
     flight_rows: [],
+    flight_statuses: [],
     drivers: [],
   })
 })

@@ -23,7 +23,9 @@ export function Answer({ proposal }) {
 
   // A tap in the last second may yet be accepted.
   if (state === 'expired' && !held) return <Notice tone="muted">{EXPIRED}</Notice>
-  const error = !!tap?.error && <Notice>{tap.error}</Notice>
+  const gotThrough = held || state === 'approved'
+  const message = tap?.undoError ?? (!gotThrough && tap?.approveError)
+  const error = !!message && <Notice>{message}</Notice>
   if (proposal.state !== 'pending') return error
   return (
     <View style={{ gap: space.xs }}>

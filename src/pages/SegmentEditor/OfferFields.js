@@ -10,6 +10,9 @@ const STATES = [
 
 /** @import { SegmentContext, SegmentValues } from '../../utils/segmentForm.js' */
 
+/** @param {string} title */
+const shorten = (title) => ([...title].length > 36 ? `${[...title].slice(0, 35).join('')}…` : title)
+
 export const StateField = () => <ChoiceField name="state" label="Save as" choices={STATES} />
 
 /** Which draft the segment goes into. @param {{ values: SegmentValues, context: SegmentContext }} props */
@@ -17,7 +20,7 @@ export function DraftCard({ values: { draftId, newDraftId }, context }) {
   const drafts = context.drafts.filter(({ id }) => id !== newDraftId)
   const isNew = draftId === newDraftId
   const choices = [
-    ...drafts.map(({ id, title }) => ({ value: id, label: title })),
+    ...drafts.map(({ id, title }) => ({ value: id, label: shorten(title) })),
     { value: newDraftId, label: 'New draft' },
   ]
   return (

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card'
 import { FlightRowEditor } from '../../components/FlightRowEditor'
 import { AmountField } from '../../components/form/AmountField'
 import { ChoiceField } from '../../components/form/ChoiceField'
+import { CommissionField } from '../../components/form/CommissionField'
 import { FieldRow, TwoColumns } from '../../components/form/layout'
 import { LITERAL, TextField } from '../../components/form/TextField'
 import { useValues } from '../../components/form/useFormField'
@@ -14,6 +15,7 @@ import { phoneCountries } from '../../utils/segmentForm.js'
 import { isStay } from '../../utils/segments.js'
 import { readSchedule } from '../../utils/segmentSchedule.js'
 import { capitalise } from '../../utils/words.js'
+import { DraftCard, StateField } from './OfferFields'
 import { ContactsCard, DriverCard } from './PeopleCards'
 import { ScheduleFields } from './ScheduleFields'
 import { WORDING } from './wording'
@@ -41,6 +43,7 @@ export function SegmentFields({ context, saved }) {
         newId={newId}
         from={context.from}
         near={context.firstDate}
+        withCommission={!context.hideCommissions}
       />
     ) : (
       <Card title={type}>
@@ -73,6 +76,7 @@ export function SegmentFields({ context, saved }) {
             choosesCurrency
           />
         )}
+        {type !== 'flight' && <CommissionField name="commission" hidden={context.hideCommissions} />}
         {type === 'flight' && !!saved?.address && <TextField name="address" label="Address" />}
         <TextField name="notes" label="Notes" hint="Your client sees these." multiline />
       </Card>
@@ -83,6 +87,8 @@ export function SegmentFields({ context, saved }) {
   return (
     <>
       {!saved && <ChoiceField name="type" label="Type" choices={TYPES} />}
+      {saved?.state !== 'booked' && <StateField />}
+      {values.state === 'proposed' && <DraftCard values={values} context={context} />}
       <TwoColumns left={what} right={booking} />
     </>
   )

@@ -1,7 +1,10 @@
-import { useCallback, useMemo } from 'react'
+import Lock from 'lucide-react-native/icons/lock'
+import { useCallback, useMemo, useState } from 'react'
 import { newId } from '../../api/ids'
+import { EmptyState } from '../../components/EmptyState'
 import { Editor } from '../../components/form/Editor'
 import { Unavailable } from '../../components/form/Unavailable'
+import { Screen } from '../../components/Screen'
 import { useAccount } from '../../stores/session'
 import { useCancelSegment, useItinerary, useSaveSegments } from '../../stores/trips'
 import { refuse } from '../../utils/formReader.js'
@@ -14,22 +17,34 @@ import {
 } from '../../utils/segmentForm.js'
 import { SegmentFields } from './SegmentFields'
 import { Warnings } from './Warnings'
+import { NEW_DRAFT } from './wording'
 
 /** @import { SegmentValues } from '../../utils/segmentForm.js' */
 /** @import { Itinerary, Segment } from '../../utils/types.js' */
 
+/** @param {{ onBack: () => void }} props */
+const Frozen = ({ onBack }) => (
+  <Screen onBack={onBack}>
+    <EmptyState
+      icon={Lock}
+      message="This is part of a sent proposal, so it cannot be changed. Open the proposal to withdraw it or copy it to a new draft."
+    />
+  </Screen>
+)
+
 /**
- * @param {{ itinerary: Itinerary, segment?: Segment, date?: string, reload: () => Promise<Itinerary | undefined>,
- *   onClose: () => void }} props
+ * @param {{ itinerary: Itinerary, segment?: Segment, date?: string, proposalId?: string,
+ *   reload: () => Promise<Itinerary | undefined>, onClose: () => void }} props
  */
-function SegmentForm({ itinerary, segment, date, reload, onClose }) {
-  const advisorPhone = useAccount().user.phone
+function SegmentForm({ itinerary, segment, date, proposalId, reload, onClose }) {
+  const { phone: advisorPhone, hideCommissions } = useAccount().user
+  const [newDraftId] = useState(newId)
   const saveSegments = useSaveSegments()
   const cancelSegment = useCancelSegment()
   const segmentId = segment?.id
   const context = useMemo(
-    () => segmentContext(itinerary, { segmentId, advisorPhone }),
-    [itinerary, segmentId, advisorPhone],
+    () => segmentContext(itinerary, { segmentId, advisorPhone, hideCommissions }),
+    [itinerary, segmentId, advisorPhone, hideCommissions],
   )
   const read = useCallback(
     (/** @type {SegmentValues} */ values) => readSegmentForm(values, context),
@@ -39,36 +54,56 @@ function SegmentForm({ itinerary, segment, date, reload, onClose }) {
   async function loadLatest() {
     const latest = (await reload())?.segments.find(({ id }) => id === segmentId)
     if (!latest || latest.state === 'cancelled') return refuse('This booking has been cancelled.')
-    return segmentValues(latest)
+    return segmentValues(latest, newDraftId)
   }
+
+  function open() {
+    if (segment) return segmentValues(segment, newDraftId)
+    const asked = context.drafts.find(({ id }) => id === proposalId)
+    return blankSegment({
+      id: newId(),
+      date,
+      currency: asked?.currency ?? context.currency,
+      state: proposalId ? 'proposed' : 'booked',
+      draftId: proposalId === NEW_DRAFT ? newDraftId : (proposalId ?? context.drafts.at(-1)?.id),
+      newDraftId,
+    })
+  }
+
+  // Judged once: if it is sent while this is open, the save is refused and the typing stays.
+  const [frozen] = useState(
+    segment?.state === 'proposed' && !context.drafts.some(({ id }) => id === segment.proposalId),
+  )
+  if (frozen) return <Frozen onBack={onClose} />
 
   return (
     <Editor
       screen={{
         eyebrow: itinerary.title,
         title: segment ? `Edit ${segment.type}` : 'New segment',
-        subtitle: segment ? undefined : 'Already booked: it goes straight onto your client’s trip.',
         width: 'wide',
         onBack: onClose,
       }}
-      open={() =>
-        segment ? segmentValues(segment) : blankSegment({ id: newId(), date, currency: context.currency })
-      }
+      open={open}
       read={read}
       fieldOf={segmentFieldOf}
-      notTyping={['type']}
+      notTyping={segment ? [] : ['type', 'state', 'draftId']}
       warnings={<Warnings context={context} />}
-      submitLabel={segment ? 'Save changes' : 'Add to trip'}
+      submitLabel={
+        segment ? 'Save changes' : ({ state }) => (state === 'booked' ? 'Add to trip' : 'Add to draft')
+      }
       save={(segments) => saveSegments.mutateAsync({ tripId: itinerary.id, segments })}
       onSaved={onClose}
       loadLatest={segment && loadLatest}
       cancellation={
-        segment && {
-          noun: 'booking',
-          message: `Your client is told, and “${segment.title}” stays on the trip as Cancelled. This cannot be undone, and the supplier is not contacted.`,
-          run: ({ version }) =>
-            cancelSegment.mutateAsync({ segmentId: segment.id, version: version ?? segment.version }),
-        }
+        segment?.state === 'booked'
+          ? {
+              noun: 'booking',
+              message: `Your client is told, and “${segment.title}” stays on the trip as Cancelled. This cannot be undone, and the supplier is not contacted.`,
+              run: ({ version }) =>
+                cancelSegment.mutateAsync({ segmentId: segment.id, version: version ?? segment.version }),
+            }
+          : undefined
       }
     >
       <SegmentFields context={context} saved={segment} />
@@ -78,7 +113,7 @@ function SegmentForm({ itinerary, segment, date, reload, onClose }) {
 
 /** @param {import('../routes').PageProps<'SegmentEditor'>} props */
 export default function SegmentEditor({ route, navigation }) {
-  const { tripId, segmentId, date } = route.params
+  const { tripId, segmentId, date, proposalId } = route.params
   const query = useItinerary(tripId)
   const segment = query.data?.segments.find(({ id }) => id === segmentId)
   if (!query.data || (segmentId && !segment)) {
@@ -90,6 +125,7 @@ export default function SegmentEditor({ route, navigation }) {
       itinerary={query.data}
       segment={segment}
       date={date}
+      proposalId={proposalId}
       reload={async () => (await query.refetch({ throwOnError: true })).data}
       onClose={navigation.goBack}
     />

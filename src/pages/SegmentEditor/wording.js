@@ -10,3 +10,6 @@ export const WORDING = {
   tour: { example: 'Private tour of the old town', start: 'Start', end: 'End', address: 'Meeting point' },
   dining: { example: 'The restaurant’s name', start: 'Reservation', end: 'End', address: 'Address' },
 }
+
+/** As the page's `proposalId`, it opens the editor on a draft that does not exist yet. */
+export const NEW_DRAFT = 'new'

@@ -18,12 +18,16 @@ export async function prepare() {
   world.draft = await newTrip(world)
 }
 
+/** A client has no sight of a draft proposal's segment, or of what hangs on it. */
+const seesSegment = (key) => (row, id) =>
+  row.advisor_id === id || (isOwner(row, id) && !world.unsentSegments.includes(row[key]))
+
 export const tables = {
   airports: { key: 'iata', visible: () => true },
   currencies: { key: 'code', visible: () => true },
-  drivers: { key: 'segment_id', visible: isOwner },
-  flight_rows: { key: 'id', visible: isOwner },
-  segments: { key: 'id', visible: isOwner },
+  drivers: { key: 'segment_id', visible: seesSegment('segment_id') },
+  flight_rows: { key: 'id', visible: seesSegment('segment_id') },
+  segments: { key: 'id', visible: seesSegment('id') },
   trips: {
     key: 'id',
     visible: (row, id) => row.advisor_id === id || (isOwner(row, id) && row.status !== 'draft'),

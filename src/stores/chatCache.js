@@ -50,6 +50,8 @@ export function noteThread(client, thread) {
 /** @param {QueryClient} client @param {Message} message */
 export function noteMessage(client, message) {
   const latest = withMessages(client, message.threadId, [message])
+  // It was held already, or is older than the latest page.
+  if (!latest.includes(message)) return
   client.setQueryData(['messages', message.threadId], latest)
   if (hasGap(latest)) refreshMessages(client, message.threadId)
 }

@@ -69,6 +69,8 @@ const useStyles = makeStyles(({ colors }) => ({
   initial: {
     width: TOUCH,
     height: TOUCH,
+    // The serif sits high in its line.
+    paddingTop: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

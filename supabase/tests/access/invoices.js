@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { newTrip, ok, tour } from '../fixtures.js'
+import { newTrip, tour } from '../fixtures.js'
 import { invoiceInput, line, newInvoice } from '../invoiceFixtures.js'
 import { idsOf, isOwner, MEMBERS, rowsOf, world } from './world.js'
 

@@ -64,7 +64,7 @@ export const withStillAgency = () =>
     await control(stack, 'faults', 'lose-webhooks')
   })
 
-export const savedMethods = async (client) => (await ok(client.rpc('list_payment_methods'))).methods
+export const savedMethods = async ({ supabase }) => (await ok(supabase.rpc('list_payment_methods'))).methods
 
 export const refresh = (stack, { token }, id) => callServer(stack, token, 'POST', `/payments/${id}/refresh`)
 

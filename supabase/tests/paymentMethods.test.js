@@ -97,7 +97,7 @@ test('a new e-mail address gets no saved method, customer or open checkout', asy
   await press(open.checkout_url, '4444')
   await runPaymentsJob(stack)
   await bill.agrees('paid', 1)
-  assert.deepEqual(await savedMethods(supabase), [])
+  assert.deepEqual(await savedMethods({ supabase }), [])
   await runPaymentsJob(stack)
   assert.equal((await askMollie(stack, `${path}/mandates`)).status, 410)
 })

@@ -1,0 +1,272 @@
+import { randomUUID } from 'node:crypto'
+import { DAY } from '../src/utils/time.js'
+import { askMollie, saveCard } from '../supabase/tests/paymentFixtures.js'
+import { button, heading, shown } from './testing/app.js'
+import { seriousFindings } from './testing/axe.js'
+import { expect, test as base } from './testing/fixtures.js'
+import { inDays, segment } from './testing/people.js'
+
+const PAY = /^Pay €/
+const METHODS = '/account/payment-methods'
+
+const test = base.extend({
+  /** A trip whose title marks its payments at the simulator. */
+  trip: async ({ stack, advisor, client }, provide) => {
+    const title = `Atoll ${randomUUID().slice(0, 6)}`
+    const segments = [segment({ title: 'Seaplane', at: `${inDays(11)} 10:00` })]
+    const id = await advisor.addTrip(client, { title, segments })
+    await provide({
+      title,
+
+      /** Resolves to the address of its Checkout. */
+      async invoice(amount) {
+        const invoice = {
+          id: randomUUID(),
+          tripId: id,
+          currency: 'EUR',
+          lines: [{ description: 'Villa', amount }],
+        }
+        await advisor.call('create_invoice', { invoice })
+        return `/invoices/${invoice.id}`
+      },
+
+      async propose(price) {
+        const draft = { id: randomUUID(), title: 'A day on the reef' }
+        const offered = segment({ title: 'Private dhoni', at: `${inDays(12)} 10:00`, price, draft })
+        await advisor.call('save_segments', { tripId: id, segments: [offered] })
+        const { version } = await advisor.call('get_proposal', { proposalId: draft.id })
+        await advisor.call('send_proposal', {
+          proposalId: draft.id,
+          version,
+          expiresAt: new Date(Date.now() + DAY).toISOString(),
+        })
+        return `/proposals/${draft.id}`
+      },
+
+      charges: async () =>
+        (await askMollie(stack, '/payments?limit=250')).body._embedded.payments
+          .filter(({ description, status }) => description.endsWith(title) && status === 'paid')
+          .map(({ amount }) => amount.value)
+          .reverse(),
+    })
+  },
+})
+
+/** Presses a button beside some text on the control page. */
+async function pressOnDemoPage(device, text, name) {
+  const page = await device()
+  await page.goto('/demo')
+  await page
+    .getByRole('listitem')
+    .filter({ hasText: text })
+    .first()
+    .getByRole('button', { name, exact: true })
+    .click()
+  await page.waitForLoadState()
+}
+
+async function approve(page) {
+  await button(page, 'Approve').click()
+  await button(page, 'View invoice').click()
+}
+
+test('from proposal to paid by a new card, which is saved, while the advisor watches', async ({
+  device,
+  advisor,
+  client,
+  trip,
+}) => {
+  const page = await device({ as: client, path: await trip.propose('1640.00') })
+  await approve(page)
+  await page.getByRole('checkbox', { name: 'Save it for next time' }).click()
+  expect(await seriousFindings(page)).toEqual([])
+  const desk = await device({ as: advisor, path: new URL(page.url()).pathname, desk: true })
+  await expect(button(desk, 'Request payment')).toBeVisible()
+
+  await button(page, 'Pay €1,640.00').click()
+  await expect(shown(desk, /A payment of €1,640.00 is under way/)).toBeVisible()
+  await button(page, 'Pay with Mastercard 4444').click()
+  for (const one of [page, desk]) await expect(shown(one, 'Paid in full')).toBeVisible()
+  await expect(button(page, PAY)).toHaveCount(0)
+  expect(await trip.charges()).toEqual(['1640.00'])
+
+  await page.goto(METHODS)
+  await expect(shown(page, 'Mastercard ···· 4444')).toBeVisible()
+})
+
+test('from proposal to paid by a saved card, tapped twice', async ({ stack, device, client, trip }) => {
+  await saveCard(stack, client)
+  const page = await device({ as: client, path: await trip.propose('1640.00') })
+  await approve(page)
+  await expect(page.getByRole('radio', { name: /Visa/ })).toBeChecked()
+  await button(page, 'Pay €1,640.00').dblclick()
+  await expect(shown(page, 'Paid in full')).toBeVisible()
+  expect(await trip.charges()).toEqual(['1640.00'])
+})
+
+test.describe('with a saved card', () => {
+  test.beforeEach(({ stack, client }) => saveCard(stack, client))
+
+  test('€18,440 is paid in two charges, under the card ceiling', async ({ device, client, trip }) => {
+    const page = await device({ as: client, path: await trip.invoice('18440') })
+    await expect(shown(page, /A card takes up to €10,000.00/)).toBeVisible()
+    await button(page, 'Pay €10,000.00').click()
+    await expect(heading(page, '€10,000.00 paid')).toBeVisible()
+    await button(page, 'Done').click()
+    await button(page, 'Pay €8,440.00').click()
+    await expect(shown(page, 'Paid in full')).toBeVisible()
+    expect(await trip.charges()).toEqual(['10000.00', '8440.00'])
+  })
+
+  test('a refused charge shows the reason, leaves the invoice open and offers the checkout', async ({
+    device,
+    client,
+    trip,
+  }) => {
+    await pressOnDemoPage(device, 'Accepts charges', 'Ask for authentication')
+    const page = await device({ as: client, path: await trip.invoice('900') })
+    await button(page, PAY).click()
+    await expect(page.getByRole('alert')).toContainText(
+      /requires the cardholder to authenticate.*secure checkout/,
+    )
+    await expect(shown(page, /^Open$/)).toBeVisible()
+    await button(page, PAY).click()
+    await button(page, 'Pay with Visa 4242').click()
+    await expect(shown(page, 'Paid in full')).toBeVisible()
+  })
+
+  test('a part payment is read as typed, and a lost reply does not repeat it', async ({
+    device,
+    client,
+    trip,
+  }) => {
+    const page = await device({ as: client, path: await trip.invoice('5000') })
+    await button(page, 'Pay part of it').click()
+    const amount = page.getByLabel('Amount in EUR')
+    await amount.fill('6000')
+    await button(page, /^Pay$/).click()
+    await expect(page.getByRole('alert')).toHaveText('That is more than the €5,000.00 left to pay.')
+    await amount.fill('1.250,50 €')
+
+    // The payment arrives, and the device hears nothing of it by any way.
+    await page.route('**/rpc/{get_invoice,list_payments}', (route) => route.abort())
+    await page.route('**/api/payments', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+    await button(page, 'Pay €1,250.50').click()
+    await expect(page.getByRole('alert')).toHaveText('Needs connection')
+    await button(page, 'Pay €1,250.50').click()
+    await expect(heading(page, '€1,250.50 paid')).toBeVisible()
+    expect(await trip.charges()).toEqual(['1250.50'])
+  })
+
+  test('offline, Pay is disabled and nothing is sent on reconnecting', async ({ device, client, trip }) => {
+    const page = await device({ as: client, path: await trip.invoice('900') })
+    await expect(page.getByRole('radio', { name: /Visa/ })).toBeChecked()
+    await page.route('**/api/payments', (route) => route.abort(), { times: 1 })
+    await button(page, PAY).click()
+    await expect(page.getByRole('alert')).toHaveText('Needs connection')
+    await page.context().setOffline(true)
+    await expect(button(page, 'Pay €900.00 · Needs connection')).toBeDisabled()
+    const caughtUp = page.waitForResponse('**/rpc/list_trips')
+    await page.context().setOffline(false)
+    await caughtUp
+    await expect(button(page, /^Pay €900.00$/)).toBeEnabled()
+    expect(await trip.charges()).toEqual([])
+  })
+
+  test('a refund and a chargeback made at Mollie reach the open page', async ({ device, client, trip }) => {
+    const page = await device({ as: client, path: await trip.invoice('900') })
+    await button(page, PAY).click()
+    await expect(shown(page, 'Paid in full')).toBeVisible()
+    await pressOnDemoPage(device, trip.title, 'Refund half')
+    await expect(shown(page, 'Since refunded')).toBeVisible()
+    await expect(button(page, PAY)).toHaveCount(0)
+    await pressOnDemoPage(device, trip.title, 'Charge back')
+    await expect(shown(page, /^Charged back$/)).toBeVisible()
+    await expect(button(page, 'Pay €450.00')).toBeEnabled()
+  })
+})
+
+test('a checkout that was left is resumed, and with no webhook its decline still shows', async ({
+  device,
+  client,
+  trip,
+}) => {
+  const path = await trip.invoice('900')
+  const page = await device({ as: client, path })
+  await button(page, PAY).click()
+  await heading(page, 'Mollie checkout').waitFor()
+  await page.goto(path)
+  await button(page, 'Resume payment').click()
+  await pressOnDemoPage(device, 'Webhooks', 'Lose them')
+  try {
+    await button(page, 'Decline the card').click()
+    await expect(page.getByRole('alert')).toHaveText(
+      'The last payment failed: The card has insufficient funds. Nothing was charged.',
+    )
+    await expect(button(page, 'Pay €900.00')).toBeEnabled()
+  } finally {
+    await pressOnDemoPage(device, 'Webhooks', 'Deliver them')
+  }
+})
+
+test('Payment Methods adds and removes, blocks removal during a payment, and leads to Checkout', async ({
+  device,
+  client,
+  trip,
+}) => {
+  const path = await trip.invoice('900')
+  const page = await device({ as: client, path: METHODS })
+  await expect(shown(page, /No saved cards yet/)).toBeVisible()
+  await button(page, 'Add a card').click()
+  await button(page, 'Save Visa 4242').click()
+  await expect(shown(page, /Expires 08\//)).toBeVisible()
+  expect(await seriousFindings(page)).toEqual([])
+  await button(page, 'Remove Visa ···· 4242').click()
+  await button(page, /^Remove$/).click()
+  await expect(shown(page, /No saved cards yet/)).toBeVisible()
+
+  await button(page, new RegExp(trip.title)).click()
+  await expect(page).toHaveURL(path)
+  await page.getByRole('checkbox').click()
+  await button(page, 'Pay part of it').click()
+  await page.getByLabel('Amount in EUR').fill('100')
+  await button(page, 'Pay €100.00').click()
+  await button(page, 'Pay with iDEAL').click()
+  await expect(page.getByRole('radio', { name: /SEPA Direct Debit/ })).toBeChecked()
+  await button(page, 'Pay €800.00').click()
+  await expect(shown(page, /is with the bank/)).toBeVisible()
+
+  await page.goto(METHODS)
+  await button(page, /^Remove SEPA/).click()
+  await button(page, /^Remove$/).click()
+  await expect(page.getByRole('alert')).toContainText('A payment with this method is still open.')
+})
+
+test('an advisor requests payment, records a transfer and takes the rest at the checkout', async ({
+  device,
+  advisor,
+  client,
+  trip,
+}) => {
+  const page = await device({ as: advisor, path: await trip.invoice('18440'), desk: true })
+  await button(page, 'Request payment').click()
+  await expect(shown(page, 'Clara Whitmore has been asked to pay.')).toBeVisible()
+  const { data: alerts } = await client.supabase
+    .from('alerts')
+    .select('text')
+    .like('text', '%asks you to pay €18,440.00%')
+  expect(alerts).toHaveLength(1)
+
+  await button(page, /Record a transfer/).click()
+  await page.getByLabel('Amount in EUR').fill('9 000')
+  expect(await seriousFindings(page)).toEqual([])
+  await button(page, 'Record transfer').click()
+  await expect(shown(page, /Paid .* Bank transfer/)).toBeVisible()
+
+  await button(page, /Open the checkout/).click()
+  await expect(page.getByLabel('Amount in EUR')).toHaveValue('9,440.00')
+  await button(page, 'Continue to Mollie').click()
+  await button(page, 'Pay with Visa 4242').click()
+  await expect(shown(page, 'Paid in full')).toBeVisible()
+  expect(await trip.charges()).toEqual(['9440.00'])
+})

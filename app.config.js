@@ -25,6 +25,8 @@ const signInLinks = settings.appUrl?.startsWith('https:')
   : []
 const linkDomains = [...new Set(signInLinks.map(({ host }) => `applinks:${host}`))]
 
+const WIDGET = { name: 'NextUp', label: 'Next Up', description: 'Your next booking and its local time.' }
+
 const OPENED_SCHEMES = { ios: ['tel', 'sms', 'maps'], android: ['tel', 'sms', 'geo'] }
 
 export default {
@@ -41,7 +43,15 @@ export default {
     // Even an empty list would need a paid Apple team to sign.
     associatedDomains: linkDomains.length > 0 ? linkDomains : undefined,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { LSApplicationQueriesSchemes: OPENED_SCHEMES.ios, RCTAsyncStorageExcludeFromBackup: true },
+    // Xcode changes this to production when it exports for the App Store.
+    entitlements: { 'aps-environment': 'development' },
+    infoPlist: {
+      LSApplicationQueriesSchemes: OPENED_SCHEMES.ios,
+      RCTAsyncStorageExcludeFromBackup: true,
+      UIBackgroundModes: ['remote-notification'],
+      NSPhotoLibraryUsageDescription: 'Choose a photo to send in your chat.',
+      NSCameraUsageDescription: 'Take a photo to send in your chat.',
+    },
   },
   android: {
     package: appId,
@@ -52,9 +62,12 @@ export default {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: GREEN,
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
+    // The photo picker refuses to open without WRITE_EXTERNAL_STORAGE on Android 10 and earlier, so that one stays.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: signInLinks.map((link) => ({
       action: 'VIEW',
       autoVerify: true,
@@ -68,7 +81,7 @@ export default {
       {
         ios: {
           useFrameworks: 'static',
-          forceStaticLinking: ['RNFBApp', 'RNFBAuth'],
+          forceStaticLinking: ['RNFBApp', 'RNFBAuth', 'RNFBMessaging'],
           enableSceneSupport: true,
         },
         android: {
@@ -107,9 +120,44 @@ export default {
         dark: { image: './assets/icon-foreground.png', backgroundColor: NIGHT },
       },
     ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${appId}.widgets`,
+        groupIdentifier: `group.${appId}`,
+        widgets: [
+          {
+            name: WIDGET.name,
+            displayName: WIDGET.label,
+            description: WIDGET.description,
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: [NEWSREADER],
+        widgets: [
+          {
+            ...WIDGET,
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
+    './plugins/withNotificationIcon.js',
     ['./plugins/withCrashReports.js', settings],
     './plugins/withLocalCleartext.js',
     './plugins/withoutDebugKeystore.js',
     './plugins/withTripStorage.js',
+    './plugins/withBackgroundStart.js',
+    './plugins/withWatch.js',
   ],
 }

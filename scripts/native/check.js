@@ -4,8 +4,9 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { after, before, describe, test } from 'node:test'
-import { differences } from './compare.js'
+import { differences, embeddedIn } from './compare.js'
 import { expo, prebuildInto, ROOT } from './expo.js'
+import { iosLayout } from './layouts.js'
 
 const HERMES_MAGIC = 'c61fbc03c103191f'
 
@@ -28,6 +29,19 @@ for (const platform of ['ios', 'android']) {
     const strays = sources.filter((source) => /^\/(local\/|src\/.*\.web\.js$)/.test(source))
     assert.ok(sources.includes('/App.js'))
     assert.deepEqual(strays, [], 'Code for the browser or the local stack is in the phone bundle.')
+    assert.ok(sources.includes('/src/api/demo.release.js') && !sources.includes('/src/api/demo.js'))
+    assert.ok(sources.includes(`/src/api/${platform}Widget.js`))
+    // It is linked on Android alone.
+    assert.equal(
+      sources.some((source) => source.includes('/react-native-notify-kit/')),
+      platform === 'android',
+    )
+    if (platform === 'ios') {
+      assert.ok(
+        readFileSync(bundle).includes(iosLayout()),
+        'The widget layout under test is not the one that ships.',
+      )
+    }
     t.diagnostic(
       `${platform}: ${megabytes(bundle)} of bytecode, and a source map of ${megabytes(`${bundle}.map`)}`,
     )
@@ -77,6 +91,26 @@ describe('projects generated with production settings', () => {
       'itinerary.CrashReports.start(this)',
     )
     assertHolds('android/app/src/main/java/itinerary/CrashReports.kt', 'package itinerary\n')
+  })
+
+  test('share one app group, and embed the widget, the watch app and its complications', () => {
+    const group = `<string>group.${settings.appId}</string>`
+    assertHolds('ios/Itinerary/Itinerary.entitlements', group)
+    assertHolds('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements', group)
+    assertHolds('ios/ExpoWidgetsTarget/NextUp.swift', '"NextUp"', '.accessoryRectangular')
+    assert.deepEqual(embeddedIn(join(generated, 'ios/Itinerary.xcodeproj/project.pbxproj')), {
+      Itinerary: ['ExpoWidgetsTarget.appex', 'ItineraryWatch.app'],
+      ExpoWidgetsTarget: [],
+      ItineraryWatch: ['ItineraryComplications.appex'],
+      ItineraryComplications: [],
+    })
+  })
+
+  test('can receive a push, pick a photo and host the Android widget', () => {
+    assertHolds('ios/Itinerary/Itinerary.entitlements', 'aps-environment')
+    assertHolds('ios/Itinerary/Info.plist', 'remote-notification', 'NSPhotoLibraryUsageDescription')
+    assertHolds(manifest, 'POST_NOTIFICATIONS"/>', '@drawable/notification_icon', '".widget.NextUp"')
+    assertHolds('android/app/src/main/res/xml/widgetprovider_nextup.xml', 'updatePeriodMillis="1800000"')
   })
 
   test('open sign-in links', () => {

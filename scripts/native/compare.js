@@ -1,5 +1,6 @@
 import { parse } from '@bacons/xcode/json'
 import { execFileSync } from 'node:child_process'
+import { readFileSync } from 'node:fs'
 import { inflateSync } from 'node:zlib'
 
 /** Each run gives the project's objects new ids, so they are numbered in the order they are reached. @param {Buffer} file */
@@ -59,4 +60,20 @@ export function differences(repository, generated) {
     if (!wanted) return [`not generated: ${path}`]
     return ours.equals(wanted) ? [] : [`differs: ${path}`]
   })
+}
+
+/** The products that each target of an Xcode project copies into itself. @param {string} path */
+export function embeddedIn(path) {
+  /** @typedef {{ isa: string, name: string, path: string, buildPhases: string[], files: string[], fileRef: string }} XcodeObject */
+  const objects = /** @type {Record<string, XcodeObject>} */ (
+    /** @type {unknown} */ (parse(readFileSync(path, 'utf8')).objects)
+  )
+  /** @param {XcodeObject} target */
+  const copiedBy = ({ buildPhases }) =>
+    buildPhases
+      .flatMap((id) => (objects[id].isa === 'PBXCopyFilesBuildPhase' ? objects[id].files : []))
+      .map((id) => objects[objects[id].fileRef].path)
+      .sort()
+  const targets = Object.values(objects).filter(({ isa }) => isa === 'PBXNativeTarget')
+  return Object.fromEntries(targets.map((target) => [target.name, copiedBy(target)]))
 }

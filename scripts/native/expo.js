@@ -13,6 +13,7 @@ const PREBUILD_INPUTS = [
   'app.config.js',
   'assets',
   'plugins',
+  'targets',
   '.env',
   'google-services.json',
   'GoogleService-Info.plist',

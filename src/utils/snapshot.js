@@ -53,7 +53,7 @@ import { toMs } from './time.js'
  * @property {SnapshotPlace | null} place
  */
 
-/** @typedef {{ address: string | null, lat: number | null, lng: number | null, url: string }} SnapshotPlace `url` is an Apple Maps route to it. */
+/** @typedef {{ address: string | null, lat: number | null, lng: number | null, dropOff: string | null }} SnapshotPlace */
 
 /** @typedef {{ name: string, phone: string | null, callUrl: string | null, textUrl: string | null }} SnapshotContact */
 

@@ -1,4 +1,4 @@
-import { directionsUrl, hasDirections, placeOf } from './directions.js'
+import { hasDirections, placeOf } from './directions.js'
 import { bookingsInOrder, flightNews, startOfDay } from './snapshotTimelines.js'
 import { addDays, formatDate, HOUR, toMs, wallTime } from './time.js'
 import { buildTimeline, describeEntry } from './timeline.js'
@@ -23,8 +23,7 @@ export const contactOf = ({ name, phone }) => ({
 function whereIs(segment) {
   if (!hasDirections(segment)) return null
   const { lat, lng, dropOffAddress } = segment
-  const address = placeOf({ ...segment, lat: null }) ?? (lat === null ? dropOffAddress : null)
-  return { address, lat, lng, url: directionsUrl(segment, { allowed: true }, 'apple') }
+  return { address: placeOf({ ...segment, lat: null }), lat, lng, dropOff: dropOffAddress }
 }
 
 /** @param {SnapshotSource['trips']} trips @param {number} now @returns {Generator<SnapshotDriver>} */

@@ -13,6 +13,7 @@ import { linkingFor } from './linking'
 import { pagesFor } from './pages'
 import { PushBanner } from './PushBanner'
 import { TabBar } from './TabBar'
+import { TabScene } from './TabScene'
 import { WhenFirstFocused } from './WhenFirstFocused'
 
 const Stack = createStackNavigator()
@@ -68,6 +69,7 @@ export function SignedIn({ role }) {
           {() => (
             <Tabs.Navigator
               backBehavior="history"
+              screenLayout={({ children }) => <TabScene>{children}</TabScene>}
               screenOptions={{ headerShown: false }}
               tabBar={({ state }) =>
                 !wide && (

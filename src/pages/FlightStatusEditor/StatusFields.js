@@ -1,16 +1,22 @@
 import { useFormState } from 'react-final-form'
 import { Card } from '../../components/Card'
-import { ChoiceField } from '../../components/form/ChoiceField'
+import { Choices } from '../../components/form/ChoiceField'
 import { FieldRow, TwoColumns } from '../../components/form/layout'
 import { DateField, OccurrenceField, TimeField } from '../../components/form/MomentFields'
 import { LITERAL, TextField } from '../../components/form/TextField'
+import { useFormField } from '../../components/form/useFormField'
 import { Text } from '../../components/Text'
 import { FLIGHT_STATES } from '../../utils/flightStatus.js'
 import { readStatusForm } from '../../utils/flightStatusForm.js'
 import { endZone } from '../../utils/segments.js'
 import { addDays, formatDate, wallTime } from '../../utils/time.js'
 
-const CHOICES = Object.entries(FLIGHT_STATES).map(([value, { label }]) => ({ value, label }))
+/** @param {...import('../../utils/flightStatus.js').FlightState} states */
+const choicesOf = (...states) => states.map((value) => ({ value, label: FLIGHT_STATES[value].label }))
+
+// Seven do not fit across a phone.
+const ON_THE_GROUND = choicesOf('scheduled', 'delayed', 'boarding', 'cancelled')
+const AWAY = choicesOf('departed', 'diverted', 'landed')
 
 /** @param {{ segment: import('../../utils/flightStatusForm.js').FlightSegment }} props */
 export function StatusFields({ segment }) {
@@ -20,10 +26,15 @@ export function StatusFields({ segment }) {
     /** @type {import('../../utils/flightStatusForm.js').StatusValues} */ (values),
     segment,
   )
+  const status = useFormField('status')
+  const chosen = { value: status.value, onChange: status.change }
   const from = addDays(flight.date, -2)
   return (
     <>
-      <ChoiceField name="status" label="Status" choices={CHOICES} />
+      <TwoColumns
+        left={<Choices label="Before take-off" choices={ON_THE_GROUND} {...chosen} />}
+        right={<Choices label="After take-off" choices={AWAY} error={status.error} {...chosen} />}
+      />
       <TwoColumns
         left={
           <Card title={`From ${flight.originName}`}>
@@ -69,7 +80,7 @@ export function StatusFields({ segment }) {
 function Estimate({ name, noun, scheduled, city, from, moment }) {
   return (
     <>
-      <Text>{`Scheduled for ${scheduled.time} on ${formatDate(scheduled.date)}, ${city} time`}</Text>
+      <Text>{`Scheduled ${scheduled.time} ${city} time, ${formatDate(scheduled.date)}`}</Text>
       <FieldRow>
         <TimeField name={`${name}.time`} label={`Estimated ${noun}`} />
         <DateField

@@ -39,7 +39,7 @@ function StatusForm({ segment, onDone }) {
       screen={{
         eyebrow: dotted(flightCode(opened.flight), opened.title, formatDate(opened.flight.date)),
         title: 'Flight status',
-        subtitle: 'Your client is alerted. What you set holds until the airline’s feed next changes.',
+        subtitle: 'Your client sees it at once. It holds until the airline’s feed next changes.',
         width: 'wide',
         onBack: onDone,
       }}

@@ -1,4 +1,8 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js'
 
 /** For a deadline, which belongs to no place. */
-export const deviceZone = () => moment.tz.guess()
+export function deviceZone() {
+  const zone = moment.tz.guess()
+  // The library's name for a device that is set to UTC.
+  return zone === 'Africa/Abidjan' ? 'UTC' : zone
+}

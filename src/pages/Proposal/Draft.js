@@ -35,7 +35,7 @@ export function Draft({ proposal, navigation }) {
       screen={{
         eyebrow: `Proposal for ${proposal.clientName}`,
         title,
-        subtitle: `${proposal.tripTitle} · Only you can see this until you send it.`,
+        subtitle: `${proposal.tripTitle} · Only you see this draft`,
         onBack: navigation.goBack,
         actions: (
           <>

@@ -6,7 +6,7 @@ import { watchForeground } from '../api/foreground'
 import * as phone from '../api/push'
 import { clearAlerts } from '../api/tray'
 import { MINUTE } from '../utils/time.js'
-import { recordsWritten, writeRecord } from './device'
+import { recordsWritten, removeRecords, writeRecord } from './device'
 import { sessionReady } from './session'
 import { dismissPush, sessionFor, showPush, tapPush } from './shownPushes'
 import { publishSnapshot } from './snapshot'
@@ -103,6 +103,7 @@ export function registerForPush({ account, records }) {
     },
     stop() {
       owner = null
+      removeRecords((other) => other === key).catch(reportError)
       dismissPush()
       clearAlerts().catch(reportError)
       syncToken()

@@ -2,9 +2,9 @@ import { File } from 'expo-file-system'
 import Picker from 'react-native-image-crop-picker'
 import { checkImageSize, imageType, unreadableImage } from '../utils/chatImage.js'
 import { AppError } from '../utils/errors.js'
+import { settings } from './settings'
 
-/** `uri` shows it until `release` is called.
- * @typedef {import('../utils/chat.js').ImageFile & { uri: string, release: () => void }} PickedImage */
+/** `uri` shows it, with no file behind it. @typedef {import('../utils/chat.js').ImageFile & { uri: string }} PickedImage */
 
 // Enough to read a ticket, and small enough to send on a poor signal.
 const LONGEST_SIDE = 2560
@@ -15,6 +15,13 @@ function cancelledOrThrow({ code }) {
   throw code === 'E_NO_LIBRARY_PERMISSION'
     ? new AppError('refused', 'To send a photo, allow access to your photos in Settings.')
     : unreadableImage()
+}
+
+/** The picker's copies must not outlive a sign-out. On Android it may hand over the original, which stays.
+ * @param {File} file */
+async function removeCopies(file) {
+  if (file.uri.includes(`/Android/data/${settings.appId}/`)) file.delete()
+  await Picker.clean()
 }
 
 /** @returns {Promise<PickedImage | null>} Null if none was chosen. */
@@ -28,10 +35,16 @@ export async function pickImage() {
   }).catch(cancelledOrThrow)
   if (!picked) return null
   const { path, size, width, height } = picked
-  checkImageSize(size)
-  const uri = path.startsWith('/') ? `file://${path}` : path
-  const bytes = await new File(uri).bytes().catch(() => Promise.reject(unreadableImage()))
-  // `clean` empties the picker's own folder. `cleanSingle` could delete an original that it did not copy.
-  const release = () => void Picker.clean().catch(() => {})
-  return { bytes, type: imageType(bytes), width, height, uri, release }
+  const file = new File(path.startsWith('/') ? `file://${path}` : path)
+  try {
+    checkImageSize(size)
+    const [bytes, base64] = await Promise.all([file.bytes(), file.base64()]).catch(() =>
+      Promise.reject(unreadableImage()),
+    )
+    const type = imageType(bytes)
+    return { bytes, type, width, height, uri: `data:${type};base64,${base64}` }
+  } finally {
+    // It fails when there is nothing to remove.
+    removeCopies(file).catch(() => {})
+  }
 }

@@ -8,18 +8,27 @@ const chooseFile = () =>
     input.click()
   })
 
+/** @param {File} file @returns {Promise<string>} */
+const dataUri = (file) =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader()
+    reader.onload = () => resolve(String(reader.result))
+    reader.onerror = reject
+    reader.readAsDataURL(file)
+  })
+
 /** @returns {Promise<import('./imagePicker').PickedImage | null>} */
 export async function pickImage() {
   const file = await chooseFile()
   if (!file) return null
   checkImageSize(file.size)
-  const [buffer, bitmap] = await Promise.all([file.arrayBuffer(), createImageBitmap(file)]).catch(() =>
-    Promise.reject(unreadableImage()),
-  )
+  const [buffer, bitmap, uri] = await Promise.all([
+    file.arrayBuffer(),
+    createImageBitmap(file),
+    dataUri(file),
+  ]).catch(() => Promise.reject(unreadableImage()))
   const { width, height } = bitmap
   bitmap.close()
   const bytes = new Uint8Array(buffer)
-  const type = imageType(bytes)
-  const uri = URL.createObjectURL(file)
-  return { bytes, type, width, height, uri, release: () => URL.revokeObjectURL(uri) }
+  return { bytes, type: imageType(bytes), width, height, uri }
 }

@@ -69,8 +69,7 @@ async function deliver(senderId, unsent) {
 }
 
 /** No connection, an expired token or a busy server say nothing against the message. @param {unknown} error */
-const willPass = (error) =>
-  error instanceof AppError && (error.kind === 'offline' || error.status === 401 || error.status === 429)
+const willPass = (error) => kindOf(error) === 'offline' || [401, 429].includes(Object(error).status)
 
 /** Sends queued messages one at a time, in order. @type {import('./services').Service} */
 export function runOutbox({ account: { user }, queryClient }) {

@@ -2,7 +2,7 @@ import { Image } from 'expo-image'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import ImagePlus from 'lucide-react-native/icons/image-plus'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { reportError } from '../../api/crashReports'
 import { newId } from '../../api/ids'
@@ -29,7 +29,6 @@ export function Composer({ threadId }) {
   const [focused, setFocused] = useState(false)
   const ready = !!image || !isBlank(text)
   useUnloadWarning(ready)
-  useEffect(() => image?.release, [image])
 
   /** @param {unknown} thrown */
   function show(thrown) {
@@ -52,7 +51,7 @@ export function Composer({ threadId }) {
     setError('')
     queueMessage({ id: newId(), text: typed, threadId, image: image ?? undefined }).catch((thrown) => {
       setDraft(key, [typed, draftOf(key)].filter(Boolean).join('\n'))
-      if (image) setImage({ ...image, uri: '' })
+      if (image) setImage(image)
       show(thrown)
     })
   }
@@ -62,14 +61,12 @@ export function Composer({ threadId }) {
       {!!error && <Notice>{error}</Notice>}
       {image && (
         <View style={styles.attached}>
-          {!!image.uri && (
-            <Image
-              source={{ uri: image.uri }}
-              accessibilityLabel="Chosen photo"
-              cachePolicy="none"
-              style={styles.thumbnail}
-            />
-          )}
+          <Image
+            source={{ uri: image.uri }}
+            accessibilityLabel="Chosen photo"
+            cachePolicy="none"
+            style={styles.thumbnail}
+          />
           <Text variant="small" style={styles.attachedNote}>
             Photo ready to send
           </Text>

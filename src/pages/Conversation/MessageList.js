@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Notice } from '../../components/Notice'
+import { Text } from '../../components/Text'
 import { PAGE_WIDTH, space, useTheme } from '../../components/theme'
 import { useNow } from '../../stores/clock'
 import { chatTime } from '../../utils/chatLines.js'
@@ -25,14 +26,20 @@ const lineOf = ({ metadata }) => /** @type {Line} */ (metadata)
 /**
  * chat-ui makes each message one control, inside which a screen reader finds no others. So a failed
  * message's buttons go beside it, in its cell.
- * @param {import('react-native').ViewProps & { item: object }} props
+ * @param {import('react-native').ViewProps & { item: { type?: string, text?: string, metadata?: Line } }} props
  */
 function Cell({ item, style, onLayout, children }) {
-  const unsent = lineOf(item)?.unsent
+  const unsent = item.metadata?.unsent
   return (
     <View style={style} onLayout={onLayout}>
       <View>
-        {children}
+        {item.type === 'dateHeader' ? (
+          <Text variant="small" figures style={styles.date}>
+            {item.text}
+          </Text>
+        ) : (
+          children
+        )}
         {!!unsent?.failure && <Failed message={unsent} />}
       </View>
     </View>
@@ -49,7 +56,7 @@ function EarlierMessages({ earlier }) {
   )
 }
 
-/** The app's one use of chat-ui, which lists, groups, dates and pages the messages. The bubbles are ours.
+/** The app's one use of chat-ui, which lists, groups and dates the messages. The bubbles are ours.
  * @param {{ lines: Line[], earlier: Earlier | false, otherName: string }} props */
 export function MessageList({ lines, earlier, otherName }) {
   const { colors } = useTheme()
@@ -57,11 +64,7 @@ export function MessageList({ lines, earlier, otherName }) {
   const [width, setWidth] = useState(0)
   const [viewing, setViewing] = useState(/** @type {Line | null} */ (null))
   const theme = useMemo(
-    () => ({
-      ...defaultTheme,
-      colors: { ...defaultTheme.colors, background: colors.background, primary: colors.accent },
-      fonts: { ...defaultTheme.fonts, dateDividerTextStyle: { ...styles.date, color: colors.muted } },
-    }),
+    () => ({ ...defaultTheme, colors: { ...defaultTheme.colors, background: colors.background } }),
     [colors],
   )
   const messages = useMemo(
@@ -77,6 +80,13 @@ export function MessageList({ lines, earlier, otherName }) {
         .reverse(),
     [lines],
   )
+
+  /** chat-ui's own `onEndReached` is skipped when one scroll reaches the very end.
+   * @param {{ nativeEvent: import('react-native').NativeScrollEvent }} event */
+  function loadWhenNear({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const near = contentSize.height - contentOffset.y < 2 * layoutMeasurement.height
+    if (near && earlier && !earlier.busy && !earlier.error) earlier.load()
+  }
 
   return (
     // Until chat-ui has measured itself, it gives its bubbles no width.
@@ -101,10 +111,10 @@ export function MessageList({ lines, earlier, otherName }) {
           />
         )}
         onMessagePress={(message) => lineOf(message).image && setViewing(lineOf(message))}
-        isLastPage={!earlier || earlier.busy || !!earlier.error}
-        onEndReached={async () => void (earlier && earlier.load())}
         flatListProps={{
-          CellRendererComponent: Cell,
+          onScroll: loadWhenNear,
+          scrollEventThrottle: 100,
+          CellRendererComponent: /** @type {never} */ (Cell), // chat-ui declares an item as a list of them.
           ListFooterComponent: <EarlierMessages earlier={earlier} />,
           contentContainerStyle: styles.content,
           initialNumToRender: 14,
@@ -122,6 +132,6 @@ const styles = StyleSheet.create({
   unmeasured: { opacity: 0 },
   // With the 16 that chat-ui keeps for a status icon, this makes the page's margin.
   content: { paddingRight: space.xs },
-  date: { fontSize: 13, lineHeight: 18, marginTop: -space.sm, marginBottom: -space.page },
+  date: { textAlign: 'center', paddingTop: space.sm, paddingBottom: space.md },
   earlier: { minHeight: space.md, paddingHorizontal: space.page },
 })

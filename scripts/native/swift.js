@@ -2,12 +2,12 @@
 import { XcodeProject } from '@bacons/xcode'
 import assert from 'node:assert/strict'
 import { spawnSync } from 'node:child_process'
-import { readdirSync, readFileSync } from 'node:fs'
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { ROOT } from './expo.js'
 
-const CORE = join(ROOT, 'targets/WatchCore')
 const SWIFT = join(ROOT, 'scripts/native/swift.sh')
 
 /** Quiet unless it fails. @param {string} program @param {string[]} args */
@@ -35,10 +35,15 @@ test('every Swift file of the watch and the iPhone app parses', (t) => {
 })
 
 test('checks 6, 7 and 11: WatchCore passes its tests on trips saved through the real back end', (t) => {
+  // In a copy, since the other native checks read targets/ meanwhile.
+  const core = mkdtempSync(join(tmpdir(), 'itinerary-swift-'))
+  t.after(() => rmSync(core, { recursive: true, force: true }))
+  for (const name of ['Package.swift', 'Sources', 'Tests'])
+    cpSync(join(ROOT, 'targets/WatchCore', name), join(core, name), { recursive: true })
   const generator = join(ROOT, 'scripts/native/testing/watchTrips.js')
-  run(process.execPath, ['--experimental-websocket', generator, join(CORE, '.build/generated.json')])
+  run(process.execPath, ['--experimental-websocket', generator, join(core, 'generated.json')])
   // Far from every trip, so a time read in the watch's own zone shows up as a wrong answer.
-  const output = run(SWIFT, [CORE, 'env', 'TZ=America/Anchorage', 'swift', 'test'])
+  const output = run(SWIFT, [core, 'env', 'TZ=America/Anchorage', 'swift', 'test'])
   const totals = output.match(/Executed [1-9]\d* tests?, with 0 failures/g)
   assert.ok(totals, output)
   t.diagnostic(totals[totals.length - 1])

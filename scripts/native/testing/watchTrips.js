@@ -1,6 +1,5 @@
 // Saves trips through the real back end, and writes what the phone makes of them for WatchCore's tests.
-import { mkdirSync, writeFileSync } from 'node:fs'
-import { dirname } from 'node:path'
+import { writeFileSync } from 'node:fs'
 import { flight, inDays, newAdvisor, segment } from '../../../e2e/testing/people.js'
 import { startTestStack } from '../../../local/testing/harness.js'
 import { GRACE, nextUp, timeWhereYouLand } from '../../../src/utils/nextUp.js'
@@ -101,7 +100,6 @@ try {
   )
 
   const [, , path] = process.argv
-  mkdirSync(dirname(path), { recursive: true })
   writeFileSync(
     path,
     JSON.stringify({

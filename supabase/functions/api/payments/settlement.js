@@ -60,7 +60,7 @@ export function createSettlement(env) {
     const savedOne = attempt.sequence === 'first' && payment.status === 'paid'
     const mayHaveLostOne = attempt.sequence === 'recurring' && payment.status === 'failed'
     // Before the payment, so that a failure here is met again by the next poll.
-    if (attempt.state !== payment.status && (savedOne || mayHaveLostOne)) await syncMethods(attempt)
+    if (savedOne || mayHaveLostOne) await syncMethods(attempt)
     await rpc('record_payment', { payment_id: attempt.id, seen: readPayment(payment), asked_at: askedAt })
   }
 

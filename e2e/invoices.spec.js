@@ -35,7 +35,7 @@ test('check 8: with Hide commissions on, Checkout has no commission panel', asyn
   advisor,
   client,
 }) => {
-  const { tripId } = await invoicedTrip(advisor, client)
+  const { tripId, villa } = await invoicedTrip(advisor, client)
   const page = await device({ as: advisor, desk: true, path: '/invoices' })
   const tab = (name) => page.getByRole('tab', { name }).click()
   async function openCheckout() {
@@ -62,6 +62,12 @@ test('check 8: with Hide commissions on, Checkout has no commission panel', asyn
   await expect(field(page, 'Fare')).toBeVisible()
   await expect(field(page, 'Commission')).toHaveCount(0)
   await press(page, 'Remove flight 1')
+
+  await page.goto(`/trips/${tripId}/edit/${villa.id}`)
+  await fill(page, { Title: 'Sunset villa' })
+  await expect(field(page, 'Commission')).toHaveCount(0)
+  await press(page, 'Save changes')
+  await expect(heading(page, /^Edit /)).toBeHidden()
 
   await setHidden(false)
   await openCheckout()

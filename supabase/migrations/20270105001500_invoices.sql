@@ -132,8 +132,8 @@ begin
   perform private.read_choice(coalesce(state, 'open'), 'state', 'a state', '{open,paid,failed,void}');
   page := array(
     select to_json(i) from private.invoice_summaries i
-    where i.advisor_id = caller and i.state = coalesce(list_invoices.state, i.state)
-      and i.number < coalesce(before, 2147483647)
+    where i.advisor_id = caller and (list_invoices.state is null or i.state = list_invoices.state)
+      and (before is null or i.number < before)
     order by i.number desc limit page_size + 1);
   return json_build_object(
     'invoices', to_json(page[:page_size]),

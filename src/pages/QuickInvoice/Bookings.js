@@ -19,11 +19,10 @@ import { formatDate, localDate, toMs } from '../../utils/time.js'
 /** @import { InvoiceValues } from '../../utils/invoiceForm.js' */
 /** @import { Billable } from '../../utils/invoices.js' */
 
-const AT_A_TIME = 50
+const AT_A_TIME = 30
 
 /** @param {Billable[]} bookings */
-const inOrder = (bookings) =>
-  bookings.sort((a, b) => toMs(a.startAt) - toMs(b.startAt) || a.id.localeCompare(b.id))
+const inOrder = (bookings) => bookings.sort((a, b) => toMs(a.startAt) - toMs(b.startAt))
 
 /** @param {{ booking: Billable, ticked: boolean, clashes: boolean, onTick: (bookings: Billable[], ticked: boolean) => void }} props */
 function BookingOption({ booking, ticked, clashes, onTick }) {
@@ -84,9 +83,13 @@ export function Bookings({ tripId }) {
   }
 
   // A ticked booking stays as it was ticked, so that a retry after a lost reply asks for the same invoice.
-  const tickedIds = new Set(chosen.map(({ id }) => id))
-  const unticked = query.data.filter(({ id }) => !tickedIds.has(id))
-  const rows = inOrder([...chosen, ...unticked])
+  const ticked = new Map(chosen.map((booking) => [booking.id, booking]))
+  const offered = new Set(query.data.map(({ id }) => id))
+  const rows = [
+    ...chosen.filter(({ id }) => !offered.has(id)),
+    ...query.data.map((booking) => ticked.get(booking.id) ?? booking),
+  ]
+  const unticked = rows.filter(({ id }) => !ticked.has(id))
   const tickable = unticked.filter((booking) => booking.price && booking.currency === currency)
   const isMixed = rows.some((booking) => booking.price && booking.currency !== currency)
   return (
@@ -96,8 +99,8 @@ export function Bookings({ tripId }) {
         <Booking
           key={booking.id}
           booking={booking}
-          ticked={tickedIds.has(booking.id)}
-          clashes={tickedIds.has(booking.id) && booking.currency !== currency}
+          ticked={ticked.has(booking.id)}
+          clashes={ticked.has(booking.id) && booking.currency !== currency}
           onTick={tick}
         />
       ))}

@@ -10,14 +10,23 @@ import { routes as payments } from './payments/index.js'
 import { routes as push } from './push/index.js'
 import { routes as support } from './support/index.js'
 
-/** @param {Record<string, string | undefined>} variables */
-export function createApp(variables) {
+/**
+ * @param {Record<string, string | undefined>} variables
+ * @param {{ waitUntil: (work: Promise<unknown>) => void }} [runtime] Where work can outlive its request.
+ */
+export function createApp(variables, runtime) {
   const env = readEnv(variables)
   const app = new Hono().basePath('/api')
 
   // Any origin may ask: a caller is known by a bearer token, never by a cookie.
   app.use(cors({ origin: '*', maxAge: 7200 }))
-  app.use('/jobs/*', (c, next) => requireJobSecret(c, env).then(next))
+  app.use('/jobs/*', async (c, next) => {
+    await requireJobSecret(c, env)
+    if (!runtime) return next()
+    // pg_net finishes one batch of requests before the next, so a long job would hold up a push.
+    runtime.waitUntil(next())
+    return c.body(null, 202)
+  })
   app.route('/clients', clientRoutes(env))
   for (const routes of [flights, geocoding, payments, push, support]) app.route('/', routes(env))
 

@@ -1,4 +1,4 @@
 /* global Deno */
 import { createApp } from './app.js'
 
-Deno.serve(createApp(Deno.env.toObject()).fetch)
+Deno.serve(createApp(Deno.env.toObject(), globalThis.EdgeRuntime).fetch)

@@ -3,14 +3,13 @@ import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Notice } from '../../components/Notice'
-import { Text } from '../../components/Text'
 import { PAGE_WIDTH, space, useTheme } from '../../components/theme'
 import { useNow } from '../../stores/clock'
 import { chatTime } from '../../utils/chatLines.js'
 import { messageOf } from '../../utils/errors.js'
 import { dotted } from '../../utils/words.js'
 import { Bubble } from './Bubble'
-import { Failed } from './Failed'
+import { Cell } from './Cell'
 import { PhotoViewer } from './Photo'
 
 /** @import { Line } from '../../utils/chatLines.js' */
@@ -22,29 +21,6 @@ const nothing = () => null
 
 /** @param {{ metadata?: Record<string, unknown> }} message */
 const lineOf = ({ metadata }) => /** @type {Line} */ (metadata)
-
-/**
- * chat-ui makes each message one control, inside which a screen reader finds no others. So a failed
- * message's buttons go beside it, in its cell.
- * @param {import('react-native').ViewProps & { item: { type?: string, text?: string, metadata?: Line } }} props
- */
-function Cell({ item, style, onLayout, children }) {
-  const unsent = item.metadata?.unsent
-  return (
-    <View style={style} onLayout={onLayout}>
-      <View>
-        {item.type === 'dateHeader' ? (
-          <Text variant="small" figures style={styles.date}>
-            {item.text}
-          </Text>
-        ) : (
-          children
-        )}
-        {!!unsent?.failure && <Failed message={unsent} />}
-      </View>
-    </View>
-  )
-}
 
 /** @param {{ earlier: Earlier | false }} props */
 function EarlierMessages({ earlier }) {
@@ -132,6 +108,5 @@ const styles = StyleSheet.create({
   unmeasured: { opacity: 0 },
   // With the 16 that chat-ui keeps for a status icon, this makes the page's margin.
   content: { paddingRight: space.xs },
-  date: { textAlign: 'center', paddingTop: space.sm, paddingBottom: space.md },
   earlier: { minHeight: space.md, paddingHorizontal: space.page },
 })

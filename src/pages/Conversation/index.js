@@ -38,7 +38,7 @@ export function Conversation({ thread, threads, person, onBack }) {
     <View style={[styles.fill, onBack && { paddingBottom: insets.bottom }]}>
       <Header person={person} eyebrow={isClient ? 'Your advisor' : 'Client'} onBack={onBack} />
       {lines.length ? (
-        <MessageList lines={lines} earlier={earlier} otherName={person.name} />
+        <MessageList key={person.name} lines={lines} earlier={earlier} otherName={person.name} />
       ) : (
         <ScrollView contentContainerStyle={styles.centred}>
           {query.data || thread?.lastSeq === 0 ? (

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import { cpSync, existsSync, symlinkSync } from 'node:fs'
-import { join } from 'node:path'
+import { basename, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url))
@@ -32,7 +32,10 @@ export function expo(args, cwd, env) {
 /** Generates ios/ and android/ in another folder. @param {string} folder @param {Record<string, string>} [env] */
 export function prebuildInto(folder, env) {
   for (const name of PREBUILD_INPUTS.filter((input) => existsSync(join(ROOT, input)))) {
-    cpSync(join(ROOT, name), join(folder, name), { recursive: true })
+    cpSync(join(ROOT, name), join(folder, name), {
+      recursive: true,
+      filter: (path) => basename(path) !== '.build',
+    })
   }
   symlinkSync(join(ROOT, 'node_modules'), join(folder, 'node_modules'), 'junction')
   expo(['prebuild', '--no-install'], folder, env)

@@ -18,7 +18,7 @@ const SOURCES = ['trips', 'itinerary', 'alerts', 'threads', 'messages']
 /** The snapshot as it was last stored, or null before the first of this run. */
 export const usePublished = create(() => ({ snapshot: /** @type {Snapshot | null} */ (null) }))
 
-/** @type {(snapshot: Snapshot) => unknown} */
+/** @type {(snapshot: Snapshot) => void | Promise<void>} */
 let drawWidgets = () => {}
 /** The last that reached everywhere. Each run of the app publishes once, to repair what the system dropped. */
 let published = ''

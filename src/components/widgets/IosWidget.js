@@ -34,6 +34,7 @@ export function IosWidget(props, environment) {
   const symbol = type && symbols[type]
   const title = props.title || 'Nothing upcoming'
   const onLockScreen = environment.widgetFamily === 'accessoryRectangular'
+  const wide = environment.widgetFamily === 'systemMedium'
   const small = [font({ textStyle: 'footnote' }), monospacedDigit(), lineLimit(1), minimumScaleFactor(0.7)]
   const start = new Date(props.startAt || 0)
 
@@ -50,20 +51,21 @@ export function IosWidget(props, environment) {
       )}
     </HStack>
   )
-  const times = !!props.when && (
-    <VStack alignment="leading" spacing={0}>
-      <Text
-        modifiers={[
-          font({ textStyle: 'footnote', weight: 'semibold' }),
-          lineLimit(1),
-          minimumScaleFactor(0.7),
-        ]}
-      >
-        {props.when}
-      </Text>
-      {countdown}
-    </VStack>
-  )
+  const bold = [font({ textStyle: 'footnote', weight: 'semibold' }), lineLimit(1), minimumScaleFactor(0.7)]
+  const when = <Text modifiers={bold}>{props.when}</Text>
+  const times =
+    !!props.when &&
+    (wide ? (
+      <HStack spacing={8}>
+        {when}
+        {countdown}
+      </HStack>
+    ) : (
+      <VStack alignment="leading" spacing={0}>
+        {when}
+        {countdown}
+      </VStack>
+    ))
   const whole = [
     frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'leading' }),
     containerBackground(colors && !onLockScreen ? colors.background : 'clear', 'widget'),
@@ -110,7 +112,7 @@ export function IosWidget(props, environment) {
       >
         {title}
       </Text>
-      {!!detail && environment.widgetFamily === 'systemMedium' && <Text modifiers={small}>{detail}</Text>}
+      {!!detail && wide && <Text modifiers={small}>{detail}</Text>}
       {times}
     </VStack>
   )

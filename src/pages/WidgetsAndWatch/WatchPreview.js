@@ -24,7 +24,7 @@ const Lines = ({ title, line }) => (
       {title}
     </Text>
     {!!line && (
-      <Text variant="small" tone="onFeature" figures numberOfLines={1} style={{ opacity: 0.75 }}>
+      <Text variant="small" tone="onFeature" figures numberOfLines={2} style={{ opacity: 0.75 }}>
         {line}
       </Text>
     )}

@@ -67,7 +67,7 @@ export default function WidgetsAndWatch({ navigation }) {
       <Card divided>
         <LinkRow
           label="Support"
-          detail="Ask if one will not appear."
+          detail="For help with adding any of these."
           icon={LifeBuoy}
           onPress={() => navigation.navigate('Support')}
         />

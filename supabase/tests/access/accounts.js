@@ -29,6 +29,7 @@ export const functions = {
   save_account: serverOnly(() => ({ person: person(), account_id: 'mine' })),
   account_in_use: serverOnly(() => ({ account_id: world.advisor.id })),
   set_server: serverOnly(() => ({ url: 'http://127.0.0.1:9', job_secret: 'mine' })),
+  deployment_report: serverOnly(() => ({ job_secret: 'mine' })),
 }
 
 export const otherGrants = ['caller_id', 'refuse'].map((name) => `private.${name} EXECUTE to authenticated`)

@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native'
 import { Button } from './Button'
 import { Card } from './Card'
 import { Notice } from './Notice'
@@ -16,18 +16,16 @@ export function Dialog({ title, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
     >
-      <ScrollView
-        style={styles.scrim}
-        contentContainerStyle={styles.centre}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Card style={styles.dialog}>
-          <Text variant="heading" level={2}>
-            {title}
-          </Text>
-          {children}
-        </Card>
-      </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
+          <Card style={styles.dialog}>
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {children}
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Modal>
   )
 }
@@ -51,7 +49,7 @@ export function ConfirmDialog({ title, message, confirmLabel, keepLabel, onConfi
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.page },
   dialog: { width: '100%', maxWidth: 400, padding: space.page },
 }))

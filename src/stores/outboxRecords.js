@@ -32,12 +32,10 @@ export function outboxRecords(uid) {
   return {
     /** @returns {Promise<Unsent[]>} */
     read: async () =>
-      (await readAll(isOurs))
-        .filter(([key]) => isOurs(key))
-        .map(([key, text]) => {
-          const [thread, id] = key.slice(prefix.length).split('/')
-          return { ...parse(text), id, threadId: thread === OWN_THREAD ? null : thread }
-        }),
+      (await readAll(isOurs)).map(([key, text]) => {
+        const [thread, id] = key.slice(prefix.length).split('/')
+        return { ...parse(text), id, threadId: thread === OWN_THREAD ? null : thread }
+      }),
     /** @param {Unsent} unsent */
     write: (unsent) => writeRecord(keyOf(unsent), unsent),
     /** @param {Unsent} unsent */

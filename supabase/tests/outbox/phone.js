@@ -29,7 +29,11 @@ function shelf(name) {
 }
 
 const records = shelf('records')
-export const readAll = async () => records.keys().map((key) => [key, String(records.read(key))])
+export const readAll = async (wanted) =>
+  records
+    .keys()
+    .filter(wanted)
+    .map((key) => [key, String(records.read(key))])
 export const { write, remove: removeWhere } = records
 
 const images = shelf('images')

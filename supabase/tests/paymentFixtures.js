@@ -25,7 +25,7 @@ export async function askMollie(stack, path, { method, body, key } = {}) {
   return { status: reply.status, body: reply.status === 204 ? null : await reply.json() }
 }
 
-async function paymentsAtMollie(stack, query = '?limit=250') {
+export async function paymentsAtMollie(stack, query = '?limit=250') {
   const { _embedded, _links } = (await askMollie(stack, `/payments${query}`)).body
   return _embedded.payments.concat(
     _links.next ? await paymentsAtMollie(stack, new URL(_links.next.href).search) : [],

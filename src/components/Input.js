@@ -1,7 +1,7 @@
 import { useId, useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { Text } from './Text'
-import { makeStyles, radius, space, TOUCH, useTheme } from './theme'
+import { makeStyles, radius, space, textSize, TOUCH, useTheme } from './theme'
 
 /**
  * @typedef {Omit<import('react-native').TextInputProps, 'style'> & {
@@ -75,7 +75,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH,
-    fontSize: 16,
+    ...textSize(16),
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

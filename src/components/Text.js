@@ -1,16 +1,29 @@
 import { Text as NativeText, StyleSheet } from 'react-native'
-import { SERIF, useTheme } from './theme'
+import { SERIF, textSize, useTheme } from './theme'
+
+/**
+ * Size, line height and the most that each may grow. As in iOS and Android, what is already large grows less.
+ * @satisfies {Record<string, Parameters<typeof textSize>>}
+ */
+const SIZES = {
+  title: [34, 40, 1.3],
+  heading: [22, 28, 1.6],
+  body: [15, 21],
+  strong: [15, 21],
+  small: [13, 18],
+  caption: [11, 15],
+  eyebrow: [11, 16],
+}
 
 const variants = StyleSheet.create({
-  title: { fontFamily: SERIF, fontSize: 34, lineHeight: 40 },
-  heading: { fontFamily: SERIF, fontSize: 22, lineHeight: 28 },
-  body: { fontSize: 15, lineHeight: 21 },
-  strong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
-  small: { fontSize: 13, lineHeight: 18 },
-  caption: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
+  title: { ...textSize(...SIZES.title), fontFamily: SERIF },
+  heading: { ...textSize(...SIZES.heading), fontFamily: SERIF },
+  body: textSize(...SIZES.body),
+  strong: { ...textSize(...SIZES.strong), fontWeight: '600' },
+  small: textSize(...SIZES.small),
+  caption: { ...textSize(...SIZES.caption), fontWeight: '600' },
   eyebrow: {
-    fontSize: 11,
-    lineHeight: 16,
+    ...textSize(...SIZES.eyebrow),
     fontWeight: '600',
     letterSpacing: 1.3,
     textTransform: 'uppercase',
@@ -18,22 +31,38 @@ const variants = StyleSheet.create({
   figures: { fontVariant: ['tabular-nums'] },
 })
 
-/** @type {Partial<Record<keyof typeof variants, import('./theme').Tone>>} */
+/** @type {Partial<Record<keyof typeof SIZES, import('./theme').Tone>>} */
 const DEFAULT_TONES = { small: 'muted', eyebrow: 'accent' }
 
 /**
  * `figures` lines digits up, for times and money. `level` makes it a heading for screen readers.
+ * `size` replaces the variant's, and still follows the reader's setting.
  * @param {import('react-native').TextProps & {
- *   variant?: Exclude<keyof typeof variants, 'figures'>, tone?: import('./theme').Tone,
- *   figures?: boolean, level?: number }} props
+ *   variant?: keyof typeof SIZES, tone?: import('./theme').Tone,
+ *   size?: number, figures?: boolean, level?: number }} props
  */
-export function Text({ variant = 'body', tone, figures, level, style, ...rest }) {
+export function Text({
+  variant = 'body',
+  tone,
+  size,
+  figures,
+  level,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}) {
   const { colors } = useTheme()
   const color = colors[tone ?? DEFAULT_TONES[variant] ?? 'text']
+  const [usual, line, limit] = SIZES[variant]
+  const most = maxFontSizeMultiplier ?? limit
+  const points = size ?? usual
+  const resized =
+    (points !== usual || most !== limit) && textSize(points, Math.round((line * points) / usual), most)
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[variants[variant], figures && variants.figures, { color }, style]}
+      maxFontSizeMultiplier={most}
+      style={[variants[variant], resized, figures && variants.figures, { color }, style]}
       {...rest}
     />
   )

@@ -1,4 +1,7 @@
 import { Platform, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native'
+import { scalable, useTextScale } from './textScale'
+
+export { useTextScale }
 
 const light = {
   background: '#F7F4EE',
@@ -54,6 +57,18 @@ export const useTheme = () => themes[useColorScheme() === 'dark' ? 'dark' : 'lig
 
 /** True at desk width, where the tabs become a rail and forms take two columns. */
 export const useWide = () => useWindowDimensions().width >= 900
+
+/** True when the text is so large for the screen that what sits side by side must stack. */
+export const useCramped = () => useWindowDimensions().width / useTextScale() < 300
+
+/**
+ * A style whose text follows the reader's size setting, in a browser as on a phone.
+ * @param {number} size @param {number} [line] @param {number} [most] How many times larger it may grow.
+ */
+export const textSize = (size, line, most) => ({
+  fontSize: scalable(size, most),
+  ...(line && { lineHeight: scalable(line, most) }),
+})
 
 /**
  * Returns a hook for styles that depend on the theme, each built once.

@@ -11,7 +11,7 @@ import { IconButton } from '../../components/Button'
 import { useUnloadWarning } from '../../components/form/useUnloadWarning'
 import { Notice } from '../../components/Notice'
 import { Text } from '../../components/Text'
-import { makeStyles, radius, space, TOUCH, useTheme } from '../../components/theme'
+import { makeStyles, radius, space, textSize, TOUCH, useTheme } from '../../components/theme'
 import { draftOf, setDraft, useDraft } from '../../stores/drafts'
 import { queueMessage } from '../../stores/outbox'
 import { messageOf } from '../../utils/errors.js'
@@ -118,8 +118,7 @@ const useStyles = makeStyles(({ colors }) => ({
     maxHeight: 3 * TOUCH,
     paddingTop: 11,
     paddingBottom: 11,
-    fontSize: 16,
-    lineHeight: 22,
+    ...textSize(16, 22),
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,

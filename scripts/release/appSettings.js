@@ -21,9 +21,17 @@ export const isHttpsOrigin = (value) =>
   URL.canParse(value) &&
   new URL(value).origin === value
 
-/** @param {string} key */
-const isPublicKey = (key) =>
-  key.startsWith('sb_publishable_') || (/^ey[\w-]+\.ey[\w-]+\./.test(key) && decodeJwt(key).role === 'anon')
+/** The database role of a Supabase API key, of the new kind or the legacy one. @param {unknown} value */
+export function roleOfKey(value) {
+  const key = String(value)
+  if (key.startsWith('sb_publishable_')) return 'anon'
+  if (key.startsWith('sb_secret_')) return 'service_role'
+  try {
+    return decodeJwt(key).role
+  } catch {
+    return undefined
+  }
+}
 
 /**
  * Reads the app's public settings for a release, and names all that is wrong with them.
@@ -45,14 +53,15 @@ export function readAppSettings(variables) {
   const faults = [
     !isHttpsOrigin(appUrl) && `appUrl ${origin}`,
     !isHttpsOrigin(supabaseUrl) && `supabaseUrl ${origin}`,
-    !isPublicKey(String(supabaseAnonKey)) &&
+    roleOfKey(supabaseAnonKey) !== 'anon' &&
       'supabaseAnonKey must be the publishable or anon key. Any other would be a secret made public.',
     !firebase?.apiKey && 'firebase.apiKey is missing.',
     !firebase?.projectId && 'firebase.projectId is missing.',
-    firebase?.projectId?.startsWith('demo-') && 'firebase.projectId names an emulator’s project.',
+    String(firebase?.projectId).startsWith('demo-') && 'firebase.projectId names an emulator’s project.',
     appId && !/^[a-z]\w*(\.[a-z]\w*)+$/i.test(appId) && 'appId must look like com.agency.itinerary.',
     sentryDsn && !/^https:\/\/\w+@[^/]+\/.*\d$/.test(sentryDsn) && 'sentryDsn is not a Sentry DSN.',
     bugsnagApiKey && !/^[0-9a-f]{32}$/i.test(bugsnagApiKey) && 'bugsnagApiKey must be 32 hexadecimal digits.',
+    /PRIVATE KEY|sb_secret_/.test(json) && 'holds a secret, which every visitor could read.',
     ...Object.keys(settings).map((key) => !KNOWN.includes(key) && `${key} is not a setting of a release.`),
   ]
   return { settings, faults: faults.flatMap((fault) => (fault ? `${NAME}: ${fault}` : [])) }

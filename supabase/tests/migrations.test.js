@@ -1,17 +1,16 @@
 import assert from 'node:assert/strict'
 import { execFileSync } from 'node:child_process'
-import { readdirSync, readFileSync } from 'node:fs'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import { fileURLToPath } from 'node:url'
 import { openDatabase } from '../../local/database/index.js'
 import { installPlatform } from '../../local/database/migrate.js'
 import { throwAwayDatabase } from '../../local/testing/harness.js'
+import { addPeople, become, createDeployer, MIGRATIONS } from './deployer.js'
 import { flight, transfer, tripInput } from './fixtures.js'
 
 const path = (relative) => new URL(relative, import.meta.url)
-const migrations = readdirSync(path('../migrations'))
-  .sort()
-  .map((file) => readFileSync(path(`../migrations/${file}`), 'utf8'))
+const migrations = MIGRATIONS.map(({ sql }) => sql)
 
 test('the migrations apply, and a trip saves, under an owner that is no superuser', async (t) => {
   const { databaseUrl, drop } = await throwAwayDatabase()
@@ -22,24 +21,12 @@ test('the migrations apply, and a trip saves, under an owner that is no superuse
   // Roles belong to the whole server, so this one is rolled back with everything else.
   const undo = new Error('undo')
   const deployment = db.transaction(async (sql) => {
-    const [{ name }] = await sql('select current_database() as name')
-    await sql(`
-      create role deployer;
-      grant create on database ${name} to deployer;
-      alter schema public owner to deployer;
-      alter publication supabase_realtime owner to deployer;
-      grant usage on schema auth, cron, net, vault, storage to deployer;
-      grant all on all tables in schema cron, net, vault, storage to deployer;
-      grant execute on all functions in schema cron, net, vault to deployer;
-      set local role deployer`)
+    await createDeployer(sql)
+    await sql('set local role deployer')
     for (const migration of migrations) await sql(migration)
-    await sql(`
-      select public.set_firebase_project('p');
-      insert into public.users (id, role, name, email, advisor_id)
-      values ('a', 'advisor', 'A', 'a@example.com', null), ('c', 'client', 'C', 'c@example.com', 'a');
-      select private.complete_trips();
-      set local request.jwt.claims = '{"sub": "a", "aud": "p", "iss": "https://securetoken.google.com/p"}';
-      set local role authenticated`)
+    await addPeople(sql)
+    await sql('select private.complete_trips()')
+    await become(sql, 'a')
 
     const trip = tripInput({ id: 'c' })
     await sql('select public.save_trip($1)', [JSON.stringify(trip)])

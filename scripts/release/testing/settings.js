@@ -1,3 +1,5 @@
+import { generateKeyPairSync } from 'node:crypto'
+
 /** Settings in the shape of a release's, for hosts that do not exist. */
 export const SETTINGS = {
   appId: 'com.agency.itinerary',
@@ -5,4 +7,39 @@ export const SETTINGS = {
   supabaseUrl: 'https://project.supabase.example',
   supabaseAnonKey: 'sb_publishable_example',
   firebase: { apiKey: 'example', projectId: 'agency' },
+}
+
+const privateKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({
+  type: 'pkcs8',
+  format: 'pem',
+})
+
+const KEYS = {
+  SUPABASE_SERVICE_ROLE_KEY: 'sb_secret_example',
+  JOB_SECRET: 'an-example-job-secret-of-enough-length',
+  MOLLIE_API_KEY: 'live_example',
+  FLIGHT_API_KEY: 'example-flight-key',
+  FLIGHT_API_SECRET: 'example-flight-secret',
+  LOCATION_API_KEY: 'example-location-key',
+  ANTHROPIC_API_KEY: 'example-model-key',
+}
+
+export const SECRETS = [...Object.values(KEYS), privateKey.split('\n')[2]]
+
+/** A whole .env.production for those hosts. */
+export const VARIABLES = {
+  ...KEYS,
+  EXPO_PUBLIC_SETTINGS: JSON.stringify(SETTINGS),
+  SUPABASE_URL: SETTINGS.supabaseUrl,
+  SUPABASE_ANON_KEY: SETTINGS.supabaseAnonKey,
+  APP_URL: SETTINGS.appUrl,
+  APP_ID: SETTINGS.appId,
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERT_SHA256: Array(32).fill('AB').join(':'),
+  FIREBASE_SERVICE_ACCOUNT: JSON.stringify({
+    project_id: SETTINGS.firebase.projectId,
+    client_email: 'server@agency.example',
+    private_key: privateKey,
+    token_uri: 'https://oauth.agency.example/token',
+  }),
 }

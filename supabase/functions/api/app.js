@@ -2,6 +2,7 @@ import { Hono } from 'hono'
 import { cors } from 'hono/cors'
 import { requireJobSecret } from './caller.js'
 import { clientRoutes } from './clients.js'
+import { routes as deployment } from './deployment.js'
 import { readEnv } from './env.js'
 import { routes as flights } from './flights/index.js'
 import { routes as geocoding } from './geocoding/index.js'
@@ -28,7 +29,7 @@ export function createApp(variables, runtime) {
     return c.body(null, 202)
   })
   app.route('/clients', clientRoutes(env))
-  for (const routes of [flights, geocoding, payments, push, support]) app.route('/', routes(env))
+  for (const routes of [deployment, flights, geocoding, payments, push, support]) app.route('/', routes(env))
 
   app.notFound((c) => c.json({ message: 'There is no such route.' }, 404))
   app.onError((error, c) => {

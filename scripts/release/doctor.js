@@ -1,0 +1,27 @@
+// Names each missing or wrong setting of a hosted deployment. It changes nothing.
+import { parseArgs } from 'node:util'
+import { examine } from './doctor/examine.js'
+import { PRODUCTION_FILE, productionVariables } from './variables.js'
+
+const USAGE = `Usage: npm run doctor -- [--offline | --paid]
+Checks the deployment that ${PRODUCTION_FILE} and the environment describe.
+  --offline  Read the settings, and call nothing
+  --paid     Also make one address search and one flight lookup, which the providers bill`
+
+function readOptions() {
+  try {
+    return parseArgs({ options: { offline: { type: 'boolean' }, paid: { type: 'boolean' } } }).values
+  } catch {
+    console.error(USAGE)
+    process.exit(2)
+  }
+}
+
+const results = await examine(productionVariables(), readOptions())
+for (const { subject, faults, notes } of results) {
+  console.log(`${faults.length ? 'FAULT' : notes.length ? 'note ' : 'ok   '}  ${subject}`)
+  for (const line of [...faults, ...notes]) console.log(`         ${line}`)
+}
+const count = results.flatMap(({ faults }) => faults).length
+console.log(count ? `\nFaults to fix: ${count}. See docs/deployment.md.` : '\nNo faults found.')
+process.exitCode = count ? 1 : 0

@@ -1,0 +1,99 @@
+// The server function under Deno, from only the files that are deployed and the packages that deno.json names.
+import assert from 'node:assert/strict'
+import { cpSync } from 'node:fs'
+import { join } from 'node:path'
+import { after, test } from 'node:test'
+import { temporaryFolder, until } from '../../../local/testing/helpers.js'
+import { newPhone } from '../../../local/testing/phones.js'
+import { digestsOf } from '../../../supabase/functions/api/deployment.js'
+import { followLink, newEmail, newTrip, ok, tour, withAgency } from '../../../supabase/tests/fixtures.js'
+import { bookFlight, holdJobs, legOf, tellFeed } from '../../../supabase/tests/flightFixtures.js'
+import { newBill } from '../../../supabase/tests/paymentFixtures.js'
+import { inCheckout, run, serve } from './processes.js'
+
+const DENO = 'deno@2.9.6'
+const FUNCTION = ['--config=supabase/functions/api/deno.json', 'supabase/functions/api/index.js']
+
+let server
+after(() => server?.stop())
+
+const agency = withAgency(async ({ stack }) => {
+  await holdJobs(stack)
+  const cwd = temporaryFolder()
+  for (const path of ['supabase/functions', 'src/utils'])
+    cpSync(inCheckout(path), join(cwd, path), { recursive: true })
+  const quiet = { HOME: process.env.HOME, DENO_NO_UPDATE_CHECK: '1', NO_COLOR: '1' }
+  const fetching = {
+    ...process.env,
+    ...quiet,
+    NPM_CONFIG_REGISTRY: await run('npm', ['config', 'get', 'registry']),
+    DENO_TLS_CA_STORE: 'system,mozilla',
+  }
+  const deno = await run('npx', ['--yes', DENO, 'eval', 'console.log(Deno.execPath())'], {
+    cwd,
+    env: fetching,
+  })
+  await run(deno, ['cache', ...FUNCTION], { cwd, env: fetching })
+  server = await serve(deno, ['run', '--cached-only', '--allow-env', '--allow-net=127.0.0.1', ...FUNCTION], {
+    cwd,
+    env: {
+      ...stack.env,
+      ...quiet,
+      NPM_CONFIG_REGISTRY: fetching.NPM_CONFIG_REGISTRY,
+      DENO_SERVE_ADDRESS: 'tcp:127.0.0.1:0',
+    },
+    ready: /Listening on (http:\S+?)\/?\s/,
+  })
+})
+
+async function call(token, method, path, body) {
+  const headers = { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' }
+  const reply = await fetch(`${server.match[1]}/api${path}`, { method, headers, body: JSON.stringify(body) })
+  const text = await reply.text()
+  assert.equal(reply.status, 200, `${text}\n${server.output()}`)
+  return JSON.parse(text)
+}
+const job = (name) => call(agency.stack.env.JOB_SECRET, 'POST', `/jobs/${name}`)
+
+test('accounts: an advisor adds a client, who signs in by the link', async () => {
+  const email = newEmail()
+  await call(agency.advisor.token, 'POST', '/clients', { name: 'Dina Deno', email })
+  assert.equal((await followLink(agency.stack, email)).user.name, 'Dina Deno')
+})
+
+test('payments: a saved card pays an invoice', async () => {
+  const bill = await newBill(agency)
+  await call(bill.client.token, 'POST', '/payments', bill.request())
+  await bill.agrees('paid', 1)
+})
+
+test('flights: a poll brings in the gate', async () => {
+  const { row, trip } = await bookFlight(agency)
+  const { carrier, number, date } = row
+  await tellFeed(agency.stack, { flights: [{ carrier, number, date, legs: [legOf(row, { gate: 'B36' })] }] })
+  assert.deepEqual(await job('flights'), { polled: 1, failed: 0 })
+  assert.match(JSON.stringify(await trip.read()), /"gate":"B36"/)
+})
+
+test('geocoding: an address gets its coordinates', async () => {
+  const place = { address: '6-4 Ginza, Tokyo', lat: 35.6717, lng: 139.7623 }
+  await fetch(`${agency.stack.url}/demo/places`, { method: 'PUT', body: JSON.stringify([place]) })
+  const trip = await newTrip(agency, [tour({ address: place.address })])
+  await job('geocoding')
+  assert.equal((await trip.read()).segments[0].lat, place.lat)
+})
+
+test('doctor: the function reports its settings', async () => {
+  const { env } = agency.stack
+  assert.deepEqual(await call(env.JOB_SECRET, 'GET', '/setting-digests'), await digestsOf(env))
+})
+
+test('push: the database starts the job, and the alert reaches a phone', async () => {
+  const { stack, client } = agency
+  const phone = await newPhone(stack, client)
+  await ok(
+    stack.service.rpc('set_server', { url: `${server.match[1]}/api`, job_secret: stack.env.JOB_SECRET }),
+  )
+  await stack.sql(`select private.raise_alert($1, 'trip', 'Sent from Deno')`, [client.id])
+  await until(async () => JSON.stringify(await phone.pushes()).includes('Sent from Deno'))
+})

@@ -1,0 +1,105 @@
+/** @param {string} list */
+const words = (list) => list.trim().split(/\s+/)
+
+/** Words that say nothing about a question's subject. */
+export const FILLER = new Set(
+  words(`a able about actually after afternoon again ago all along already also always am an and any anybody anyone
+  anything anyway anywhere are arent around as at away back be because been before being bit both but by came can cannot
+  cant come comes coming could couldnt currently dear did didnt do does doesnt doing done dont down during each either
+  else even evening ever every everything exactly few for from get gets getting give given go goes going gone got had
+  hasnt has have havent having he hello her here hes hey hi him his how however i id if ill im in instead into is isnt
+  it its itself ive just keep keeps kind kindly know last let lets like little ll look looks lot made make makes making
+  many may maybe me might mine more morning much must my myself need needed needs never no nobody none not nothing now
+  of off ok okay on once one ones only onto or other others our out over own please possible put quite rather really
+  said same say saying says seem seems shall she shes should shouldnt simply since so some somebody someone something
+  somewhere soon sorry still such supposed sure take taken takes tell than thank thanks that thats the their them then
+  there theres these they theyre theyve thing things think this those though through to today tomorrow tonight too took
+  tried tries try trying two u under until up upon us use used using ve very via want wanted wants was wasnt way ways we
+  well went were weve what whats when whenever where wheres whether which while who whom whos whose why will wish with
+  wondering wont would wouldnt yesterday yet you your youre accidentally almost apparently asap best better easily
+  happen happened happens honestly idea later moment quickly right urgent urgently whole suddenly`),
+)
+
+/** Phrases whose meaning is not in their words. They are read in questions and articles alike.
+ * @type {[RegExp, string][]} */
+export const PHRASES = [
+  [
+    /\b(no|without( an?| any)?|bad|poor|lose|lost|(dont|not) have( an?| any)?) (mobile |phone |cell )?(signal|internet|wifi|wi fi|data|reception|service|coverage|network|connection)\b/g,
+    'offline',
+  ],
+  [/\b((air|aero)?plane|flight) mode\b/g, 'offline'],
+  [/\b(sign|log)(s|ged|ging|ed|ing)? ?(me |myself )?(out|off)\b/g, 'signout'],
+  [/\b(sign|log)(s|ged|ging|ed|ing)? ?(back )?(in|on|into)\b|\blocked out\b/g, 'signin'],
+  [/\bsign(ing)? ?up\b/g, 'register'],
+  [/\be mail/g, 'email'],
+  [/\bwi fi\b/g, 'wifi'],
+  [/\b(pick|picks|picking) (me |us )?up\b/g, 'pickup'],
+  [/\btime ?zones?\b/g, 'zone'],
+  [/\b(lock|home) screen\b/g, '$1screen'],
+  [/\bnext up\b/g, 'nextup'],
+  [/\bmoney back\b/g, 'refund'],
+  [/\bcharged? back\b/g, 'chargeback'],
+  [/\b(turn|turned|turning|turns) (it |this )?down\b|\b(say|said|says) no\b/g, 'decline'],
+  [/\b(say|said|says) yes\b/g, 'approve'],
+  [/\b(take|pull|taking) (it |that )?back\b/g, 'undo withdraw'],
+  [/\b(get|getting) (in touch|hold of)\b/g, 'contact'],
+  [/\b(get|getting) rid of\b/g, 'remove'],
+  [/\b(run|runs|ran|running) out\b/g, 'expire'],
+  [/\b(call|called|calling) off\b/g, 'cancel'],
+  [/\b(go|goes|going|went|gone) through\b/g, 'succeed'],
+  [/\b(credit|debit) cards?\b/g, 'card'],
+  [/\btravel (agent|advisor|adviser|planner|consultant)\b/g, 'advisor'],
+  [/\bmy cut\b/g, 'commission'],
+  [/\bset(ting)? up\b/g, 'add'],
+]
+
+/** Each line is a word of the articles, then everyday words that count as the same. */
+export const SAME_WORDS = `
+  add create new enter insert
+  advisor adviser agent agency planner consultant concierge
+  alert notification notify notified push ping warn warned
+  approve approval accept agree
+  booking booked reservation reserved segment item
+  call ring dial
+  cancel cancellation cancelled scrap
+  card amex mastercard
+  change edit update amend modify alter correct fix adjust reschedule
+  client customer traveller traveler guest
+  commission margin markup earnings earn profit
+  confirmation reference ref pnr locator
+  contact reach
+  copy duplicate clone reuse
+  decline reject refuse
+  delay late
+  directions navigate navigation map route
+  driver chauffeur limo limousine cab taxi
+  expire expiry expiration lapse deadline
+  fail failure unsuccessful bounce
+  flight plane fly flying
+  forgot forget forgotten remember
+  hide hidden conceal
+  hotel resort villa accommodation
+  invoice bill
+  message chat msg conversation
+  mistake accident
+  part partial partly instalment installment deposit half split
+  password passcode pwd
+  pay paid payment settle
+  phone telephone mobile cell cellphone smartphone
+  photo picture pic image screenshot photograph
+  price cost
+  proposal proposed quote quotation offer suggestion
+  refund reimburse
+  remove delete erase
+  save store
+  see view find show shown display seen saw visible appear check
+  send sent
+  trip holiday vacation journey itinerary
+  twice double
+  undo reverse revert
+  watch wrist smartwatch iwatch
+  withdraw retract recall revoke
+  wrong incorrect`
+  .trim()
+  .split('\n')
+  .map(words)

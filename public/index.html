@@ -26,6 +26,9 @@
         outline: 2px solid #82622a;
         outline-offset: -2px;
       }
+      h1[tabindex='-1']:focus {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121412;

@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react'
 import { View } from 'react-native'
 import { Text } from './Text'
-import { makeStyles, radius, space, TOUCH } from './theme'
+import { makeStyles, radius, space, TOUCH, useCramped } from './theme'
 
 /**
  * `divided` puts a hairline between its children, for a card of rows.
@@ -38,14 +38,15 @@ export function Divider() {
  */
 export function Row({ label, value, stacked, children }) {
   const styles = useStyles()
+  const cramped = useCramped()
   const text = value ? (
-    <Text selectable style={!stacked && styles.value}>
+    <Text selectable style={!stacked && (cramped ? styles.below : styles.value)}>
       {value}
     </Text>
   ) : null
   return (
-    <View style={styles.row}>
-      <View style={stacked ? styles.stacked : styles.label}>
+    <View style={[styles.row, cramped && !stacked && styles.wrapped]}>
+      <View style={stacked ? styles.stacked : cramped ? styles.above : styles.label}>
         <Text variant="small">{label}</Text>
         {stacked && text}
       </View>
@@ -68,6 +69,9 @@ const useStyles = makeStyles(({ colors }) => ({
   dividedTitle: { marginTop: space.md },
   divider: { height: 1, backgroundColor: colors.hairline },
   row: { minHeight: TOUCH + space.xs, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrapped: { flexWrap: 'wrap', rowGap: 2, paddingVertical: space.md },
+  above: { width: '100%' },
+  below: { flexShrink: 1 },
   label: { flexGrow: 1, paddingRight: space.sm },
   stacked: { flex: 1, gap: 2, paddingVertical: space.md },
   value: { flexShrink: 1, textAlign: 'right', paddingVertical: space.sm },

@@ -8,7 +8,15 @@ import { radius, tint, useTheme } from './theme'
 export function Chip({ label, tone }) {
   const backgroundColor = tint(useTheme().colors[tone])
   return (
-    <View style={{ backgroundColor, borderRadius: radius.pill, paddingHorizontal: 9, paddingVertical: 3 }}>
+    <View
+      style={{
+        maxWidth: '100%',
+        backgroundColor,
+        borderRadius: radius.card,
+        paddingHorizontal: 9,
+        paddingVertical: 3,
+      }}
+    >
       <Text variant="caption" tone={tone}>
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { formatAmount } from '../utils/money.js'
 import { dotted } from '../utils/words.js'
 import { Chip } from './Chip'
 import { Text } from './Text'
-import { space } from './theme'
+import { space, useCramped } from './theme'
 import { Touchable } from './Touchable'
 
 /** @import { InvoiceSummary } from '../utils/invoices.js' */
@@ -19,18 +19,19 @@ export function issuedOn({ createdAt }) {
 export function InvoiceRow({ invoice, forAdvisor, onPress }) {
   const { number, tripTitle, clientName, total, currency, amountPaid, outdated, state } = invoice
   const isPartPaid = isDue(invoice) && !isZero(amountPaid)
+  const cramped = useCramped()
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      <View style={styles.about}>
+    <Touchable onPress={() => onPress()} style={[styles.row, cramped && styles.stacked]}>
+      <View style={[styles.about, !cramped && styles.fill]}>
         <Text variant="strong" numberOfLines={2}>
           {forAdvisor ? clientName : tripTitle}
         </Text>
-        {forAdvisor && <Text numberOfLines={1}>{tripTitle}</Text>}
+        {forAdvisor && <Text numberOfLines={cramped ? 2 : 1}>{tripTitle}</Text>}
         <Text variant="small" figures>
           {dotted(`Invoice ${number}`, issuedOn(invoice))}
         </Text>
       </View>
-      <View style={styles.standing}>
+      <View style={[styles.standing, cramped && styles.start]}>
         <Text figures tone={state === 'void' ? 'muted' : 'text'}>
           {formatAmount(total, currency)}
         </Text>
@@ -52,6 +53,9 @@ export function InvoiceRow({ invoice, forAdvisor, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md, paddingVertical: space.md },
-  about: { flex: 1, gap: 2 },
+  stacked: { flexDirection: 'column', gap: space.xs },
+  about: { gap: 2 },
+  fill: { flex: 1 },
+  start: { alignItems: 'flex-start' },
   standing: { alignItems: 'flex-end', gap: space.xs },
 })

@@ -2,12 +2,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { View } from 'react-native'
 import { Icon } from './Icon'
 import { Text } from './Text'
-import { space, TOUCH } from './theme'
+import { space, TOUCH, useCramped } from './theme'
 import { Touchable } from './Touchable'
 
 /** A row of a divided card that leads somewhere.
  * @param {{ label: string, detail?: string, icon?: import('./Icon').Glyph, onPress: () => unknown, children?: import('react').ReactNode }} props */
 export function LinkRow({ label, detail, icon, onPress, children }) {
+  const cramped = useCramped()
   return (
     <Touchable
       onPress={() => onPress()}
@@ -19,7 +20,7 @@ export function LinkRow({ label, detail, icon, onPress, children }) {
         paddingVertical: space.sm,
       }}
     >
-      {icon && <Icon icon={icon} tone="accent" />}
+      {icon && !cramped && <Icon icon={icon} tone="accent" />}
       <View style={{ flex: 1 }}>
         <Text>{label}</Text>
         {!!detail && <Text variant="small">{detail}</Text>}

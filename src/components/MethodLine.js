@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { hasExpired, methodDetail, methodName } from '../utils/payments.js'
 import { Icon } from './Icon'
 import { Text } from './Text'
-import { space, TOUCH } from './theme'
+import { space, TOUCH, useCramped } from './theme'
 
 /** @type {import('./theme').Style} */
 export const METHOD_ROW = {
@@ -17,9 +17,10 @@ export const METHOD_ROW = {
 
 /** A saved card or mandate, for a row styled METHOD_ROW. @param {{ method: import('../utils/payments.js').PaymentMethod, now: number }} props */
 export function MethodLine({ method, now }) {
+  const cramped = useCramped()
   return (
     <>
-      <Icon icon={method.kind === 'card' ? CreditCard : Landmark} />
+      {!cramped && <Icon icon={method.kind === 'card' ? CreditCard : Landmark} />}
       <View style={{ flex: 1 }}>
         <Text figures>{methodName(method)}</Text>
         <Text variant="small" figures tone={hasExpired(method, now) ? 'danger' : 'muted'}>

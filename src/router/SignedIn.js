@@ -6,14 +6,17 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { View } from 'react-native'
+import { demo } from '../api/demo'
+import { forgetAll } from '../api/tabMemory'
 import { useTheme, useWide } from '../components/theme'
-import { linkingFor } from './linking'
+import { DemoTag } from './DemoTag'
+import { currentTab, linkingFor, rememberWay } from './linking'
 import { pagesFor } from './pages'
 import { PushBanner } from './PushBanner'
+import { Scene } from './Scene'
 import { TabBar } from './TabBar'
-import { TabScene } from './TabScene'
 import { WhenFirstFocused } from './WhenFirstFocused'
 
 const Stack = createStackNavigator()
@@ -41,24 +44,34 @@ export function SignedIn({ role }) {
     return { ...base, colors: { ...base.colors, background: colors.background } }
   }, [colors, dark])
 
+  const noteWay = () => rememberWay(navigation.getRootState(), linking)
+  useEffect(() => forgetAll, [])
+
   /** @param {keyof import('../pages/routes').TabRoutes} screen */
   const openTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true })
 
   return (
-    <NavigationContainer ref={navigation} linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={noteWay}
+      onStateChange={noteWay}
+    >
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
-        screenLayout={({ children }) => <WhenFirstFocused>{children}</WhenFirstFocused>}
+        screenLayout={({ route, children }) => (
+          <WhenFirstFocused>{route.name === 'Tabs' ? children : <Scene>{children}</Scene>}</WhenFirstFocused>
+        )}
         layout={({ state, children }) => {
-          const tabs = state.routes[0].state
-          const current = tabs?.routes[tabs.index ?? 0].name
+          const current = currentTab(state) ?? pages.tabs[0].name
           return (
             <View style={{ flex: 1, flexDirection: 'row' }}>
-              {wide && (
-                <TabBar rail tabs={pages.tabs} current={current ?? pages.tabs[0].name} onSelect={openTab} />
-              )}
+              {wide && <TabBar rail tabs={pages.tabs} current={current} onSelect={openTab} />}
               <View style={{ flex: 1 }}>
                 {children}
+                {demo && !wide && <DemoTag />}
                 <PushBanner navigation={navigation} />
               </View>
             </View>
@@ -69,7 +82,7 @@ export function SignedIn({ role }) {
           {() => (
             <Tabs.Navigator
               backBehavior="history"
-              screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+              screenLayout={({ children }) => <Scene>{children}</Scene>}
               screenOptions={{ headerShown: false }}
               tabBar={({ state }) =>
                 !wide && (

@@ -5,7 +5,7 @@ import { Badge, badgedLabel } from '../components/Badge'
 import { Chip } from '../components/Chip'
 import { Icon } from '../components/Icon'
 import { Text } from '../components/Text'
-import { makeStyles, radius, space, tint, TOUCH } from '../components/theme'
+import { makeStyles, radius, space, tint, TOUCH, useTextScale } from '../components/theme'
 import { Touchable } from '../components/Touchable'
 
 /** @import { Tab } from './pages' */
@@ -15,13 +15,14 @@ import { Touchable } from '../components/Touchable'
 export function TabBar({ tabs, current, rail, onSelect }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const scale = useTextScale()
   return (
     <View
       role="navigation"
       aria-label="Main"
       style={
         rail
-          ? [styles.rail, { paddingTop: insets.top + space.xl }]
+          ? [styles.rail, { width: 100 + 120 * scale, paddingTop: insets.top + space.xl }]
           : [styles.bar, { paddingBottom: insets.bottom }]
       }
     >
@@ -68,7 +69,7 @@ function TabButton({ tab: { name, title, icon, useBadge = noBadge }, selected, r
       <Text
         variant={rail ? 'body' : 'caption'}
         tone={tone}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={rail ? undefined : 1.2}
         style={{ fontWeight: selected ? '600' : '400' }}
       >
         {title}
@@ -82,7 +83,6 @@ const useStyles = makeStyles(({ colors }) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', gap: 3, paddingVertical: space.sm },
   rail: {
-    width: 220,
     paddingHorizontal: space.md,
     borderRightWidth: 1,
     borderColor: colors.hairline,
@@ -90,6 +90,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   brand: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,

@@ -1,25 +1,54 @@
-import { getStateFromPath } from '@react-navigation/native'
+import { getPathFromState, getStateFromPath } from '@react-navigation/native'
 import { openingUrl, watchUrls } from '../api/links'
 import { settings } from '../api/settings'
+import { recall, remember } from '../api/tabMemory'
+
+/** @import { LinkingOptions, NavigationState, PartialState } from '@react-navigation/native' */
+/** @typedef {LinkingOptions<import('../pages/routes').Routes>} Linking */
 
 /** @param {{ name: string, path: string }[]} pages */
 const pathsOf = (pages) => Object.fromEntries(pages.map(({ name, path }) => [name, path]))
 
-/**
- * @param {ReturnType<typeof import('./pages').pagesFor>} pages
- * @returns {import('@react-navigation/native').LinkingOptions<import('../pages/routes').Routes>}
- */
+/** @param {string} [tab] */
+const tabsOn = (tab) => ({ name: 'Tabs', ...(tab && { state: { routes: [{ name: tab }] } }) })
+
+/** The tab that is in front, or beneath the open pages. @param {NavigationState} state */
+export function currentTab({ routes: [{ state: tabs }] }) {
+  return tabs?.routes[tabs.index ?? 0].name
+}
+
+/** Notes how an address was reached, so that after a reload Back still leads the same way.
+ * @param {NavigationState | undefined} state @param {Linking} linking */
+export function rememberWay(state, { config }) {
+  if (!state?.index) return
+  const [{ key }, ...pages] = state.routes
+  remember(getPathFromState(state, config), {
+    index: state.index,
+    routes: [{ key, ...tabsOn(currentTab(state)) }, ...pages],
+  })
+}
+
+/** @param {ReturnType<typeof import('./pages').pagesFor>} pages @returns {Linking} */
 export const linkingFor = ({ tabs, stack }) => ({
   prefixes: ['itinerary://', settings.appUrl],
   getInitialURL: openingUrl,
   subscribe: watchUrls,
   config: { initialRouteName: 'Tabs', screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(stack) } },
-  // Back from a link into a trip leads to that trip.
   getStateFromPath(path, options) {
+    const remembered = /** @type {PartialState<NavigationState> | undefined} */ (recall(path))
+    if (remembered) return remembered
+
+    // Back from a link leads to the page's trip, if it has one, and then to its tab.
     const state = getStateFromPath(path, options)
-    const [home, page] = state?.routes ?? []
-    const { tripId } = /** @type {{ tripId?: string }} */ (page?.params ?? {})
-    if (!tripId || page.name === 'TripDetail') return state
-    return { index: 2, routes: [home, { name: 'TripDetail', params: { tripId } }, page] }
+    const page = state?.routes[1]
+    if (!page) return state
+    const under = stack.find(({ name }) => name === page.name)?.under
+    const { tripId } = /** @type {{ tripId?: string }} */ (page.params ?? {})
+    const routes = [
+      tabsOn(tabs.find(({ name }) => under?.includes(name))?.name),
+      ...(tripId && page.name !== 'TripDetail' ? [{ name: 'TripDetail', params: { tripId } }] : []),
+      page,
+    ]
+    return { index: routes.length - 1, routes }
   },
 })

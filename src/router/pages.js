@@ -25,6 +25,7 @@ import { later } from './later'
  * @property {string} title
  * @property {string} path Its address in a browser, and under the app's scheme.
  * @property {import('react').ComponentType<any>} [component] Given for a first screen. The others are in laterPages.js, by name.
+ * @property {(keyof TabRoutes)[]} [under] The tab beneath it when a link opens it, if not the first.
  * @property {Role} [only] Whose page it is, if not everybody's.
  */
 
@@ -69,13 +70,30 @@ const STACK = [
   { name: 'TripDetail', title: 'Trip', path: 'trips/:tripId', component: TripDetail },
   { name: 'SegmentDetail', title: 'Booking', path: 'trips/:tripId/segments/:segmentId' },
   { name: 'TripProposals', title: 'Proposals', path: 'trips/:tripId/proposals' },
-  { name: 'Proposal', title: 'Proposal', path: 'proposals/:proposalId' },
-  { name: 'Checkout', title: 'Checkout', path: 'invoices/:invoiceId' },
-  { name: 'Thread', title: 'Chat', path: 'thread/:threadId?' },
-  { name: 'Support', title: 'Support', path: 'support' },
-  { name: 'SetPassword', title: 'Set password', path: 'account/password' },
-  { name: 'PaymentMethods', title: 'Payment Methods', path: 'account/payment-methods', only: 'client' },
-  { name: 'WidgetsAndWatch', title: 'Widgets and watch', path: 'account/widgets', only: 'client' },
+  {
+    name: 'Proposal',
+    title: 'Proposal',
+    path: 'proposals/:proposalId',
+    under: ['Proposals', 'SavedProposals'],
+  },
+  { name: 'Checkout', title: 'Checkout', path: 'invoices/:invoiceId', under: ['Invoices'] },
+  { name: 'Thread', title: 'Chat', path: 'thread/:threadId?', under: ['Threads'] },
+  { name: 'Support', title: 'Support', path: 'support', under: ['Account'] },
+  { name: 'SetPassword', title: 'Set password', path: 'account/password', under: ['Account'] },
+  {
+    name: 'PaymentMethods',
+    title: 'Payment Methods',
+    path: 'account/payment-methods',
+    under: ['Account'],
+    only: 'client',
+  },
+  {
+    name: 'WidgetsAndWatch',
+    title: 'Widgets and watch',
+    path: 'account/widgets',
+    under: ['Account'],
+    only: 'client',
+  },
   { name: 'AlertList', title: 'Alerts', path: 'alerts', only: 'advisor' },
   { name: 'ClientEditor', title: 'Client', path: 'edit/client/:clientId?', only: 'advisor' },
   { name: 'TripEditor', title: 'Trip details', path: 'edit/trip/:tripId?', only: 'advisor' },
@@ -86,7 +104,13 @@ const STACK = [
     path: 'trips/:tripId/status/:segmentId',
     only: 'advisor',
   },
-  { name: 'QuickInvoice', title: 'Quick Invoicing', path: 'edit/invoice', only: 'advisor' },
+  {
+    name: 'QuickInvoice',
+    title: 'Quick Invoicing',
+    path: 'edit/invoice',
+    under: ['Invoices'],
+    only: 'advisor',
+  },
 ]
 
 /** The role gate: a page that is not listed for a role has no route and no address. @param {Role} role */

@@ -8,7 +8,7 @@ import { View } from 'react-native'
 import { Chip } from '../../components/Chip'
 import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
-import { makeStyles, radius, space } from '../../components/theme'
+import { makeStyles, radius, space, useCramped } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { ALERT_TITLES, subjectOf } from '../../utils/alerts.js'
 import { timeAgo } from '../../utils/time.js'
@@ -21,13 +21,16 @@ const ICONS = { flight: Plane, trip: Luggage, proposal: FileText, chat: MessageC
  *   last: boolean, onPress: () => void }} props */
 export function AlertRow({ alert, about, now, first, last, onPress }) {
   const styles = useStyles()
+  const cramped = useCramped()
   const { kind, text, createdAt, read } = alert
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
       <Touchable onPress={onPress} style={[styles.row, !first && styles.divided]}>
-        <View style={[styles.disc, !read && styles.unreadDisc]}>
-          <Icon icon={ICONS[kind]} size={18} tone={read ? 'accent' : 'onPrimary'} />
-        </View>
+        {!cramped && (
+          <View style={[styles.disc, !read && styles.unreadDisc]}>
+            <Icon icon={ICONS[kind]} size={18} tone={read ? 'accent' : 'onPrimary'} />
+          </View>
+        )}
         <View style={styles.words}>
           <View style={styles.title}>
             <Text variant={read ? 'body' : 'strong'}>{ALERT_TITLES[kind]}</Text>

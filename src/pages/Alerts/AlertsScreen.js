@@ -41,50 +41,56 @@ export function AlertsScreen({ onBack, emptyMessage, clients }) {
   }
 
   const freshness = <Freshness online={online} saved={saved} now={now} updatedAt={newest.dataUpdatedAt} />
+  const heading = (
+    <Column style={[styles.heading, !onBack && styles.top]}>
+      <Heading
+        eyebrow={alerts && (unread ? `${unread} unread` : 'Nothing unread')}
+        title="Alerts"
+        aside={
+          !!unread &&
+          alerts?.[0] && (
+            <Button
+              kind="quiet"
+              label="Mark all read"
+              icon={CheckCheck}
+              onPress={() => markRead({ upTo: alerts[0].createdAt })}
+              style={styles.markAll}
+            />
+          )
+        }
+      />
+    </Column>
+  )
   return (
     <Screen scroll={false} onBack={onBack} footer={!online && alerts && freshness}>
-      <Column style={[styles.heading, !onBack && styles.top]}>
-        <Heading
-          eyebrow={alerts && (unread ? `${unread} unread` : 'Nothing unread')}
-          title="Alerts"
-          aside={
-            !!unread &&
-            alerts?.[0] && (
-              <Button
-                kind="quiet"
-                label="Mark all read"
-                icon={CheckCheck}
-                onPress={() => markRead({ upTo: alerts[0].createdAt })}
-                style={styles.markAll}
-              />
-            )
-          }
-        />
-      </Column>
-      {!alerts ? (
-        <QueryState query={newest} />
-      ) : !alerts.length ? (
-        <EmptyState icon={Bell} title="No alerts yet" message={emptyMessage} />
-      ) : (
-        <FlashList
-          data={alerts}
-          extraData={now}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={older.load}
-          renderItem={({ item, index }) => (
-            <Column>
-              <AlertRow
-                alert={item}
-                about={tripLabels.get(item.tripId ?? '')}
-                now={now}
-                first={index === 0}
-                last={index === alerts.length - 1}
-                onPress={() => open(item)}
-              />
-            </Column>
-          )}
-          ListFooterComponent={
+      <FlashList
+        data={alerts}
+        ListHeaderComponent={heading}
+        ListEmptyComponent={
+          alerts ? (
+            <EmptyState icon={Bell} title="No alerts yet" message={emptyMessage} />
+          ) : (
+            <QueryState query={newest} />
+          )
+        }
+        extraData={now}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={older.load}
+        renderItem={({ item, index }) => (
+          <Column>
+            <AlertRow
+              alert={item}
+              about={tripLabels.get(item.tripId ?? '')}
+              now={now}
+              first={index === 0}
+              last={index === (alerts?.length ?? 0) - 1}
+              onPress={() => open(item)}
+            />
+          </Column>
+        )}
+        ListFooterComponent={
+          alerts?.[0] && (
             <Column style={styles.end}>
               {older.error ? (
                 <>
@@ -97,9 +103,9 @@ export function AlertsScreen({ onBack, emptyMessage, clients }) {
                 online && freshness
               )}
             </Column>
-          }
-        />
-      )}
+          )
+        }
+      />
     </Screen>
   )
 }

@@ -11,7 +11,7 @@ import { IconButton } from '../../components/Button'
 import { useUnloadWarning } from '../../components/form/useUnloadWarning'
 import { Notice } from '../../components/Notice'
 import { Text } from '../../components/Text'
-import { makeStyles, radius, space, textSize, TOUCH, useTheme } from '../../components/theme'
+import { makeStyles, radius, space, textSize, TOUCH, useCramped, useTheme } from '../../components/theme'
 import { draftOf, setDraft, useDraft } from '../../stores/drafts'
 import { queueMessage } from '../../stores/outbox'
 import { messageOf } from '../../utils/errors.js'
@@ -22,6 +22,7 @@ import { GROWS_WITH_TEXT, typingProps } from './typing'
 export function Composer({ threadId }) {
   const styles = useStyles()
   const { colors } = useTheme()
+  const cramped = useCramped()
   const key = threadId ?? 'own'
   const text = useDraft(key)
   const [image, setImage] = useState(/** @type {import('../../api/imagePicker').PickedImage | null} */ (null))
@@ -78,7 +79,7 @@ export function Composer({ threadId }) {
         <TextInput
           multiline
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder={cramped ? 'Message' : 'Write a message'}
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={(typed) => setDraft(key, typed)}

@@ -33,6 +33,6 @@ export function Failed({ message }) {
 const styles = StyleSheet.create({
   failed: { alignItems: 'flex-end', gap: space.xs, marginHorizontal: space.lg, marginBottom: space.lg },
   reason: { textAlign: 'right' },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   retry: { minHeight: TOUCH },
 })

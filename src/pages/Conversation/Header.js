@@ -16,8 +16,10 @@ export function Header({ person: { name, phone }, eyebrow, onBack }) {
       <Column style={[styles.row, !onBack && styles.top]}>
         {onBack && <IconButton label="Back" icon={ChevronLeft} onPress={onBack} style={styles.back} />}
         <View style={styles.titles}>
-          <Text variant="eyebrow">{eyebrow}</Text>
-          <Text variant="heading" level={1} numberOfLines={1}>
+          <Text variant="eyebrow" maxFontSizeMultiplier={1.4}>
+            {eyebrow}
+          </Text>
+          <Text variant="heading" level={1} maxFontSizeMultiplier={1.3} numberOfLines={2}>
             {name}
           </Text>
         </View>

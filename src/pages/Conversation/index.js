@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState'
 import { Notice } from '../../components/Notice'
 import { QueryState } from '../../components/QueryState'
 import { Column } from '../../components/Screen'
-import { space } from '../../components/theme'
+import { space, useCramped } from '../../components/theme'
 import { useOnline } from '../../stores/connection'
 import { useConversation } from '../../stores/conversation'
 import { useAccount } from '../../stores/session'
@@ -29,6 +29,7 @@ function watchAppState(onChange) {
 export function Conversation({ thread, threads, person, onBack }) {
   const isClient = useAccount().user.role === 'client'
   const insets = useSafeAreaInsets()
+  const cramped = useCramped()
   const online = useOnline()
   const focused = useIsFocused()
   const active = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active')
@@ -62,7 +63,11 @@ export function Conversation({ thread, threads, person, onBack }) {
             This device’s storage cannot be read, so messages queued earlier have not been sent yet.
           </Notice>
         )}
-        {!online && <Notice tone="muted">Offline. What you write will be sent when you reconnect.</Notice>}
+        {!online && (
+          <Notice tone="muted">
+            {cramped ? 'Offline' : 'Offline. What you write will be sent when you reconnect.'}
+          </Notice>
+        )}
         <Composer threadId={isClient ? undefined : thread?.id} />
       </Column>
     </View>

@@ -3,7 +3,7 @@ import { Divider } from '../../components/Card'
 import { Icon } from '../../components/Icon'
 import { SEGMENT_ICONS } from '../../components/segmentIcons'
 import { Text } from '../../components/Text'
-import { space, TOUCH } from '../../components/theme'
+import { space, TOUCH, useCramped } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { useNow } from '../../stores/clock'
 import { formatAmount } from '../../utils/money.js'
@@ -16,21 +16,24 @@ import { dotted } from '../../utils/words.js'
  * @param {{ line: ProposalLine, currency: string, full?: boolean, onPress?: () => void, children?: import('react').ReactNode }} props */
 export function Line({ line, currency, full, onPress, children }) {
   const now = useNow()
+  const cramped = useCramped()
+  const price = !!line.price && <Text figures>{formatAmount(line.price, currency)}</Text>
   const Body = onPress ? Touchable : View
   const more = full ? [dotted(line.supplier, line.address), line.notes].filter(Boolean) : []
   return (
     <View style={styles.line}>
       <Body {...(onPress && { onPress })} style={styles.body}>
         <View style={styles.summary}>
-          <Icon icon={SEGMENT_ICONS[line.type]} tone="accent" />
+          {!cramped && <Icon icon={SEGMENT_ICONS[line.type]} tone="accent" />}
           <View style={styles.words}>
             <Text>{line.title}</Text>
             <Text variant="small">{describeLine(line, now)}</Text>
+            {cramped && price}
           </View>
-          {!!line.price && <Text figures>{formatAmount(line.price, currency)}</Text>}
+          {!cramped && price}
         </View>
         {more.map((text, index) => (
-          <Text key={index} variant="small" style={styles.more}>
+          <Text key={index} variant="small" style={!cramped && styles.more}>
             {text}
           </Text>
         ))}
@@ -47,7 +50,7 @@ export function Total({ proposal: { total, currency } }) {
       <Divider />
       <View style={styles.total}>
         <Text variant="small">Total</Text>
-        <Text variant="title" figures style={styles.figure}>
+        <Text variant="title" size={30} figures style={styles.figure}>
           {formatAmount(total, currency)}
         </Text>
       </View>
@@ -62,5 +65,5 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   more: { marginLeft: 20 + space.md },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
-  figure: { fontSize: 30 },
+  figure: { flexShrink: 1 },
 })

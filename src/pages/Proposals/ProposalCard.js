@@ -25,7 +25,10 @@ export const ProposalCard = memo(
     return (
       <View role="group" aria-label={title}>
         <Card>
-          <Touchable onPress={() => navigation.navigate('Proposal', { proposalId: id })} style={styles.summary}>
+          <Touchable
+            onPress={() => navigation.navigate('Proposal', { proposalId: id })}
+            style={styles.summary}
+          >
             <Standing proposal={proposal} />
             <View>
               <View style={styles.titleRow}>
@@ -62,6 +65,6 @@ export const ProposalCard = memo(
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 })

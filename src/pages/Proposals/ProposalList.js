@@ -38,19 +38,13 @@ function ListEnd({ query }) {
 
 /**
  * Fills a page that does not scroll, and fetches more as its end comes near. Its children follow `empty`.
- * @param {{ query: ListQuery, proposals: ListQuery['data'], empty: string, children?: import('react').ReactNode }
+ * `header` scrolls with the list.
+ * @param {{ query: ListQuery, proposals: ListQuery['data'], empty: string, header?: import('react').ReactElement,
+ *   children?: import('react').ReactNode }
  *   & import('../routes').TabProps} props
  */
-export function ProposalList({ query, proposals, empty, navigation, children }) {
+export function ProposalList({ query, proposals, empty, header, navigation, children }) {
   const forClient = useAccount().user.role === 'client'
-  if (!proposals) return <QueryState query={query} />
-  if (!proposals.length) {
-    return (
-      <EmptyState icon={FileText} message={empty}>
-        {children}
-      </EmptyState>
-    )
-  }
   return (
     <FlashList
       data={proposals}
@@ -60,7 +54,17 @@ export function ProposalList({ query, proposals, empty, navigation, children }) 
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={1}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
-      ListFooterComponent={<ListEnd query={query} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        proposals ? (
+          <EmptyState icon={FileText} message={empty}>
+            {children}
+          </EmptyState>
+        ) : (
+          <QueryState query={query} />
+        )
+      }
+      ListFooterComponent={proposals && <ListEnd query={query} />}
       renderItem={({ item }) => (
         <Column style={{ paddingBottom: space.md }}>
           <ProposalCard proposal={item} forClient={forClient} navigation={navigation} />

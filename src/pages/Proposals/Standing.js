@@ -9,6 +9,8 @@ import { useTicking } from './useTicking'
 
 /** @import { Proposal } from '../../utils/proposals.js' */
 
+const ROW = /** @type {const} */ ({ flexDirection: 'row', alignItems: 'center', gap: space.sm - 2 })
+
 /** @param {Proposal} proposal */
 export const useStateNow = (proposal) => useTicking((now) => stateAt(proposal, now))
 
@@ -17,13 +19,14 @@ export function Standing({ proposal }) {
   const state = useStateNow(proposal)
   const timing = useTicking((now) => timingOf(proposal, now))
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.sm - 2 }}>
+    <View style={[ROW, { flexWrap: 'wrap', justifyContent: 'space-between' }]}>
       <Chip {...PROPOSAL_STATES[state]} />
-      <View style={{ flex: 1 }} />
-      {state === 'pending' && <Icon icon={Clock} size={15} tone="muted" />}
-      <Text variant="small" figures style={{ flexShrink: 1 }}>
-        {timing}
-      </Text>
+      <View style={[ROW, { flexShrink: 1 }]}>
+        {state === 'pending' && <Icon icon={Clock} size={15} tone="muted" />}
+        <Text variant="small" figures style={{ flexShrink: 1 }}>
+          {timing}
+        </Text>
+      </View>
     </View>
   )
 }

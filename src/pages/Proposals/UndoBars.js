@@ -18,11 +18,18 @@ function UndoBar({ proposal, until, undoing }) {
   return (
     <View style={styles.bar}>
       <View style={styles.words}>
-        <Text tone="onFeature" figures>
+        <Text tone="onFeature" maxFontSizeMultiplier={1.5} figures>
           {undoing ? 'Undoing…' : `Approved. ${progress}`}
         </Text>
         {/* Announced once, where the seconds would be announced five times. */}
-        <Text role="alert" aria-live="polite" variant="small" tone="onFeature" numberOfLines={1} style={styles.title}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="small"
+          tone="onFeature"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {proposal.title}
         </Text>
       </View>

@@ -10,10 +10,12 @@ export default function Proposals({ navigation }) {
   const query = useClientProposals()
   return (
     <Screen scroll={false} footer={useUndoBars(query.data)}>
-      <Column style={{ paddingTop: space.xl, paddingBottom: space.lg }}>
-        <Heading eyebrow="From your advisor" title="Proposals" />
-      </Column>
       <ProposalList
+        header={
+          <Column style={{ paddingTop: space.xl, paddingBottom: space.lg }}>
+            <Heading eyebrow="From your advisor" title="Proposals" />
+          </Column>
+        }
         query={query}
         proposals={query.data}
         navigation={navigation}

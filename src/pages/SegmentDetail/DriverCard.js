@@ -5,11 +5,12 @@ import { openOutside } from '../../api/links'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Text } from '../../components/Text'
-import { space } from '../../components/theme'
+import { space, useTextScale } from '../../components/theme'
 import { formatPhone } from '../../utils/phone.js'
 
 /** @param {{ driver: import('../../utils/types.js').Driver }} props */
 export function DriverCard({ driver: { name, phone, vehicle } }) {
+  const half = { flexGrow: 1, flexBasis: 60 + 40 * useTextScale() }
   return (
     <Card title="Driver">
       <View>
@@ -19,13 +20,13 @@ export function DriverCard({ driver: { name, phone, vehicle } }) {
         </Text>
         {vehicle && <Text variant="small">{vehicle}</Text>}
       </View>
-      <View style={{ flexDirection: 'row', gap: space.sm }}>
+      <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: space.sm }}>
         <Button
           label="Call"
           aria-label={`Call ${name}`}
           icon={Phone}
           onPress={() => openOutside(`tel:${phone}`)}
-          style={{ flex: 1 }}
+          style={half}
         />
         <Button
           kind="secondary"
@@ -33,7 +34,7 @@ export function DriverCard({ driver: { name, phone, vehicle } }) {
           aria-label={`Text ${name}`}
           icon={MessageCircle}
           onPress={() => openOutside(`sms:${phone}`)}
-          style={{ flex: 1 }}
+          style={half}
         />
       </View>
     </Card>

@@ -6,7 +6,7 @@ import { Card, Divider } from '../../components/Card'
 import { Chip } from '../../components/Chip'
 import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
-import { space } from '../../components/theme'
+import { space, useCramped } from '../../components/theme'
 import { useNow } from '../../stores/clock'
 import { useAccount } from '../../stores/session'
 import { useItinerary } from '../../stores/trips'
@@ -20,17 +20,23 @@ export function FlightCard({ segment, flight }) {
   /** @type {import('../routes').PageProps<'SegmentDetail'>['navigation']} */
   const navigation = useNavigation()
   const now = useNow()
+  const cramped = useCramped()
   const { user } = useAccount()
   const { id: segmentId, tripId } = segment
   const booked = useItinerary(tripId).data?.status !== 'cancelled' && segment.state === 'booked'
   const live = booked ? describeFlightStatus(segment) : null
   const status = live && flight.status
   const landsAt = segment.endAt ?? flight.arrivesAt
+  const duration = (
+    <Text variant="small" figures>
+      {formatDuration(toMs(landsAt) - toMs(segment.startAt))}
+    </Text>
+  )
   return (
     <Card>
       {status && (
         <View style={styles.status}>
-          <View aria-live="polite">
+          <View aria-live="polite" style={styles.chip}>
             <Chip {...live} />
           </View>
           <Text variant="small" tone={isStale(status, now) ? 'warning' : 'muted'}>
@@ -39,7 +45,7 @@ export function FlightCard({ segment, flight }) {
         </View>
       )}
       <View style={styles.route}>
-        <Text variant="title" style={styles.code}>
+        <Text variant="title" size={42} maxFontSizeMultiplier={1}>
           {flight.origin}
         </Text>
         <View style={styles.line}>
@@ -47,24 +53,23 @@ export function FlightCard({ segment, flight }) {
         </View>
         <View style={styles.middle}>
           <Icon icon={Plane} tone="accent" />
-          <Text variant="small" figures>
-            {formatDuration(toMs(landsAt) - toMs(segment.startAt))}
-          </Text>
+          {!cramped && duration}
         </View>
         <View style={styles.line}>
           <Divider />
         </View>
-        <Text variant="title" style={styles.code}>
+        <Text variant="title" size={42} maxFontSizeMultiplier={1}>
           {flight.destination}
         </Text>
       </View>
-      <View style={styles.ends}>
+      <View style={cramped ? styles.stackedEnds : styles.ends}>
         <End
           at={segment.startAt}
           scheduled={flight.departsAt}
           tz={segment.localTz}
           airport={flight.originName}
         />
+        {cramped && duration}
         <End
           at={landsAt}
           scheduled={flight.arrivesAt}
@@ -107,20 +112,22 @@ function End({ at, scheduled, tz, airport, leftOn }) {
   const planned = wallTime(scheduled, tz)
   const moved = planned.time !== time || planned.date !== date
   const was = planned.date === date ? planned.time : `${planned.time} ${formatDate(planned.date, 'ddd')}`
-  const align = !!leftOn && styles.right
+  const cramped = useCramped()
+  const onRight = !!leftOn && !cramped
+  const align = onRight && styles.right
   return (
-    <View style={styles.end}>
+    <View style={!cramped && styles.end}>
       <View
         accessible
         role={moved ? 'group' : undefined}
         aria-label={moved ? `Now ${time}, scheduled ${was}` : undefined}
-        style={[styles.times, !!leftOn && styles.mirrored]}
+        style={[styles.times, onRight && styles.mirrored]}
       >
         <Text
           variant="strong"
           tone={Math.abs(toMs(at) - toMs(scheduled)) >= DELAY ? 'warning' : 'text'}
           figures
-          style={styles.time}
+          size={20}
         >
           {time}
         </Text>
@@ -145,7 +152,7 @@ function Place({ label, value }) {
   return (
     <View accessible role="group" aria-label={`${label} ${value ?? 'not announced'}`}>
       <Text variant="small">{label}</Text>
-      <Text variant="title" tone={value ? 'text' : 'muted'} style={styles.place}>
+      <Text variant="title" tone={value ? 'text' : 'muted'} size={30}>
         {value ?? '–'}
       </Text>
     </View>
@@ -160,17 +167,16 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  route: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  code: { fontSize: 42, lineHeight: 50 },
+  chip: { flexShrink: 1 },
+  route: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   line: { flex: 1 },
   middle: { alignItems: 'center', gap: 2 },
   ends: { flexDirection: 'row', gap: space.sm },
+  stackedEnds: { gap: space.md },
   end: { flex: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   mirrored: { flexDirection: 'row-reverse' },
-  time: { fontSize: 20, lineHeight: 26 },
   struck: { textDecorationLine: 'line-through' },
   right: { textAlign: 'right' },
   places: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.md },
-  place: { fontSize: 30, lineHeight: 36 },
 })

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { Card } from '../../components/Card'
 import { Text } from '../../components/Text'
-import { space } from '../../components/theme'
+import { space, useCramped } from '../../components/theme'
 import { endZone, isStay, nightsOf, SEGMENT_TYPES } from '../../utils/segments.js'
 import { formatDate, formatDuration, toMs, wallTime, zoneLabel } from '../../utils/time.js'
 import { count } from '../../utils/words.js'
@@ -11,15 +11,16 @@ export function TimesCard({ segment }) {
   const { starts, ends } = SEGMENT_TYPES[segment.type]
   const { startAt, endAt } = segment
   const nights = isStay(segment) ? nightsOf(segment) : 0
+  const cramped = useCramped()
   return (
-    <Card style={{ flexDirection: 'row', alignItems: 'center', gap: space.sm }}>
+    <Card style={!cramped && { flexDirection: 'row', alignItems: 'center', gap: space.sm }}>
       <Moment label={starts} instant={startAt} tz={segment.localTz} textAlign="left" />
       {endAt && (
         <>
           <Text variant="small">
             {nights > 0 ? count(nights, 'night') : formatDuration(toMs(endAt) - toMs(startAt))}
           </Text>
-          <Moment label={ends} instant={endAt} tz={endZone(segment)} textAlign="right" />
+          <Moment label={ends} instant={endAt} tz={endZone(segment)} textAlign={cramped ? 'left' : 'right'} />
         </>
       )}
     </Card>
@@ -30,7 +31,7 @@ export function TimesCard({ segment }) {
 function Moment({ label, instant, tz, textAlign }) {
   const { date, time } = wallTime(instant, tz)
   return (
-    <View style={{ flex: 1 }}>
+    <View style={!useCramped() && { flex: 1 }}>
       <Text variant="small" style={{ textAlign }}>
         {label}
       </Text>

@@ -18,10 +18,10 @@ export function DayHeading({ day: { date, tz, entries }, trip, isToday, onAdd })
     <View style={styles.day}>
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="heading" level={2}>
+          <Text variant="heading" level={2} style={styles.shrinks}>
             {name}
           </Text>
-          <Text variant="small" tone={isToday ? 'accent' : 'muted'}>
+          <Text variant="small" tone={isToday ? 'accent' : 'muted'} style={styles.shrinks}>
             {dotted(number, tz && `${zoneLabel(tz)} time`)}
           </Text>
         </View>
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  shrinks: { flexShrink: 1 },
   add: { marginRight: -space.md, marginVertical: -space.sm },
 })

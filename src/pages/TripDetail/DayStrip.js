@@ -10,6 +10,9 @@ import { formatDate } from '../../utils/time.js'
 
 /** @import { Day } from '../../utils/timeline.js' */
 
+// The strip never scrolls away, and the headings below repeat it at full size.
+const GROWTH = 1.4
+
 export const DayStrip = memo(
   /** @param {{ days: Day[], selected: number, today: number, onSelect: (index: number) => void }} props */
   function DayStrip({ days, selected, today, onSelect }) {
@@ -39,10 +42,20 @@ export const DayStrip = memo(
                   onPress={() => onSelect(index)}
                   style={[styles.day, index === today && styles.today, current && styles.current]}
                 >
-                  <Text variant="caption" tone={current ? 'onPrimary' : 'muted'} style={styles.weekday}>
+                  <Text
+                    variant="caption"
+                    tone={current ? 'onPrimary' : 'muted'}
+                    maxFontSizeMultiplier={GROWTH}
+                    style={styles.weekday}
+                  >
                     {formatDate(date, 'ddd')}
                   </Text>
-                  <Text variant="strong" tone={current ? 'onPrimary' : 'text'} figures>
+                  <Text
+                    variant="strong"
+                    tone={current ? 'onPrimary' : 'text'}
+                    maxFontSizeMultiplier={GROWTH}
+                    figures
+                  >
                     {formatDate(date, 'D')}
                   </Text>
                 </Touchable>

@@ -1,11 +1,11 @@
 import PlaneLanding from 'lucide-react-native/icons/plane-landing'
 import { memo } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { Chip } from '../../components/Chip'
 import { Icon } from '../../components/Icon'
 import { SEGMENT_ICONS } from '../../components/segmentIcons'
 import { Text } from '../../components/Text'
-import { makeStyles, radius, space } from '../../components/theme'
+import { makeStyles, radius, space, useCramped, useTextScale } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { describeFlightStatus } from '../../utils/flightStatus.js'
 import { SEGMENT_STATES } from '../../utils/segments.js'
@@ -21,23 +21,28 @@ export const EntryRow = memo(
    */
   function EntryRow({ entry, dayTz, first, last, tripCancelled, onOpen }) {
     const styles = useStyles()
-    const { fontScale } = useWindowDimensions()
+    const scale = useTextScale()
+    const cramped = useCramped()
     const { segment, kind, time, tz } = entry
     const { title, summary } = describeEntry(entry)
     const state = tripCancelled ? 'cancelled' : segment.state
     const live = tripCancelled ? null : describeFlightStatus(segment)
     const quiet = kind === 'stay' || state === 'cancelled'
     const icon = kind === 'end' && segment.flight ? PlaneLanding : SEGMENT_ICONS[segment.type]
+    const clock = (
+      <Text
+        variant="strong"
+        size={14}
+        tone={quiet ? 'muted' : 'text'}
+        figures
+        style={!cramped && [styles.time, { width: 46 * scale }]}
+      >
+        {time}
+      </Text>
+    )
     return (
       <Touchable onPress={() => onOpen(segment.id)} style={styles.row}>
-        <Text
-          variant="strong"
-          tone={quiet ? 'muted' : 'text'}
-          figures
-          style={[styles.time, { width: 46 * fontScale }]}
-        >
-          {time}
-        </Text>
+        {!cramped && clock}
         <View style={styles.rail}>
           <View style={[styles.lineAbove, !first && styles.line]} />
           <View style={styles.badge}>
@@ -46,17 +51,18 @@ export const EntryRow = memo(
           <View style={[styles.lineBelow, !last && styles.line]} />
         </View>
         <View style={styles.words}>
-          <View style={styles.titleRow}>
+          {cramped && !!time && clock}
+          <View style={cramped ? styles.stacked : styles.titleRow}>
             <Text
               variant={quiet ? 'body' : 'strong'}
               tone={quiet ? 'muted' : 'text'}
-              style={[styles.title, state === 'cancelled' && styles.struck]}
+              style={[cramped ? styles.stackedTitle : styles.title, state === 'cancelled' && styles.struck]}
             >
               {title}
             </Text>
             {(kind === 'start' || state !== 'booked') && <Chip {...SEGMENT_STATES[state]} />}
           </View>
-          <Text variant="small" numberOfLines={2}>
+          <Text variant="small" numberOfLines={cramped ? 4 : 2}>
             {dotted(time && tz !== dayTz && `${zoneLabel(tz)} time`, summary)}
           </Text>
           {live && <LiveLine entry={entry} live={live} />}
@@ -68,7 +74,7 @@ export const EntryRow = memo(
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: 10 },
-  time: { paddingTop: 16, fontSize: 14 },
+  time: { paddingTop: 16 },
   rail: { alignItems: 'center' },
   lineAbove: { width: 1, height: 10 },
   lineBelow: { width: 1, flex: 1, minHeight: 10 },
@@ -85,6 +91,8 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   words: { flex: 1, paddingVertical: space.sm, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  stacked: { alignItems: 'flex-start', gap: 2 },
   title: { flex: 1 },
+  stackedTitle: { alignSelf: 'stretch' },
   struck: { textDecorationLine: 'line-through' },
 }))

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useMemo, useRef, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { recall, remember } from '../../api/tabMemory'
 import { Column } from '../../components/Screen'
 import { space } from '../../components/theme'
 import { buildTimeline, findToday } from '../../utils/timeline.js'
@@ -34,19 +35,23 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 30 }
 const LIST_PADDING = { paddingBottom: space.xl }
 
 /**
+ * `place` names this visit, so that a browser's Forward and reload return to the same day.
  * @param {{ trip: import('../../utils/types.js').Itinerary, now: number, onOpen: (segmentId: string) => void,
- *   onAdd?: (date: string) => void }} props
+ *   onAdd?: (date: string) => void, place: string, header?: import('react').ReactElement }} props
  */
-export function Timeline({ trip, now, onOpen, onAdd }) {
+export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
   const days = useMemo(() => buildTimeline(trip), [trip])
   const { lines, headings } = useMemo(() => linesOf(days), [days])
   const today = useMemo(() => findToday(days, now, trip.destinationTz), [days, now, trip.destinationTz])
   const todayIndex = today.isToday ? today.index : -1
-  const [openingLine] = useState(headings[today.index])
-  const [selected, setSelected] = useState(today.index)
+  const [selected, setSelected] = useState(() =>
+    Math.min(Number(recall(place) ?? today.index), days.length - 1),
+  )
+  const [openingLine] = useState(headings[selected])
+  useEffect(() => remember(place, selected), [place, selected])
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Line> | null} */ (null))
   // The last days cannot scroll to the top, so a chosen day stays chosen for as long as it is in view.
-  const chosen = useRef(/** @type {number | null} */ (today.index))
+  const chosen = useRef(/** @type {number | null} */ (selected))
 
   const goToDay = useCallback(
     (/** @type {number} */ dayIndex) => {
@@ -95,6 +100,7 @@ export function Timeline({ trip, now, onOpen, onAdd }) {
       <FlashList
         ref={list}
         data={lines}
+        ListHeaderComponent={header}
         renderItem={renderLine}
         keyExtractor={keyOf}
         getItemType={typeOf}

@@ -5,24 +5,20 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import ReceiptText from 'lucide-react-native/icons/receipt-text'
 import { useCallback } from 'react'
+import { ScrollView } from 'react-native'
 import { Button, IconButton } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { Freshness } from '../../components/Freshness'
-import { Notice } from '../../components/Notice'
 import { QueryState } from '../../components/QueryState'
-import { Column, Heading, Screen } from '../../components/Screen'
+import { Column, Screen } from '../../components/Screen'
 import { space } from '../../components/theme'
 import { useClients } from '../../stores/clients'
 import { useNow } from '../../stores/clock'
 import { useOnline } from '../../stores/connection'
 import { useAccount } from '../../stores/session'
 import { useFreshness, useItinerary } from '../../stores/trips'
-import { NO_TIME, timeWhereYouLand } from '../../utils/nextUp.js'
-import { tripDates } from '../../utils/trips.js'
-import { dotted } from '../../utils/words.js'
 import { Timeline } from './Timeline'
-import { TripInvoicesNote } from './TripInvoicesNote'
-import { TripProposalsNote } from './TripProposalsNote'
+import { TripHeading, TripSummary, TripTitle, useRoomForHeading } from './TripHeading'
 
 /** @param {import('../routes').PageProps<'TripDetail'>} props */
 export default function TripDetail({ route, navigation }) {
@@ -33,6 +29,7 @@ export default function TripDetail({ route, navigation }) {
   const freshness = useFreshness([tripId])
   const online = useOnline()
   const now = useNow()
+  const roomy = useRoomForHeading(query.data?.title)
 
   const openSegment = useCallback(
     (/** @type {string} */ segmentId) => navigation.navigate('SegmentDetail', { tripId, segmentId }),
@@ -54,7 +51,14 @@ export default function TripDetail({ route, navigation }) {
   }
 
   const editable = isAdvisor && trip.status !== 'cancelled'
-  const timeThere = timeWhereYouLand([trip], now)
+  const about = { trip, now, clientName: clients.data?.find(({ id }) => id === trip.clientId)?.name }
+  const age = (!isAdvisor || !online) && <Freshness online={online} now={now} {...freshness} />
+  const summary = roomy ? undefined : (
+    <>
+      <TripSummary {...about} />
+      {age && <Column style={{ alignItems: 'flex-start', paddingTop: space.sm }}>{age}</Column>}
+    </>
+  )
   return (
     <Screen
       scroll={false}
@@ -88,48 +92,38 @@ export default function TripDetail({ route, navigation }) {
         </>
       }
       footer={
-        <>
-          {editable && <Button label="Add segment" icon={Plus} onPress={() => addSegment(undefined)} />}
-          {(!isAdvisor || !online) && <Freshness online={online} now={now} {...freshness} />}
-        </>
+        (editable || (roomy && age)) && (
+          <>
+            {editable && <Button label="Add segment" icon={Plus} onPress={() => addSegment(undefined)} />}
+            {roomy && age}
+          </>
+        )
       }
     >
-      <Column style={{ gap: space.sm }}>
-        <Heading
-          eyebrow={clients.data?.find(({ id }) => id === trip.clientId)?.name}
-          title={trip.title}
-          subtitle={dotted(
-            tripDates(trip, now),
-            timeThere === NO_TIME ? trip.destinationCity : `${timeThere} now in ${trip.destinationCity}`,
-          )}
-        />
-        {trip.status === 'cancelled' && <Notice>This trip is cancelled.</Notice>}
-        {trip.status === 'draft' && (
-          <Notice tone="muted">
-            Draft. Your client sees this trip once it has a booking or a sent proposal.
-          </Notice>
-        )}
-        <TripProposalsNote tripId={tripId} />
-        <TripInvoicesNote tripId={tripId} />
-      </Column>
+      {roomy ? <TripHeading {...about} /> : <TripTitle trip={trip} />}
       {trip.segments.length ? (
         <Timeline
           key={tripId}
+          place={route.key}
+          header={summary}
           trip={trip}
           now={now}
           onOpen={openSegment}
           onAdd={editable ? addSegment : undefined}
         />
       ) : (
-        <EmptyState
-          icon={CalendarDays}
-          title="Nothing planned yet"
-          message={
-            editable
-              ? 'Start with the flight out or the first hotel.'
-              : 'Bookings appear here as they are made.'
-          }
-        />
+        <ScrollView>
+          {summary}
+          <EmptyState
+            icon={CalendarDays}
+            title="Nothing planned yet"
+            message={
+              editable
+                ? 'Start with the flight out or the first hotel.'
+                : 'Bookings appear here as they are made.'
+            }
+          />
+        </ScrollView>
       )}
     </Screen>
   )

@@ -23,10 +23,17 @@ export default function TripProposals({ route, navigation }) {
       onBack={navigation.goBack}
       footer={editable ? <Button label="New proposal" icon={Plus} onPress={start} /> : undoBars}
     >
-      <Column style={{ paddingBottom: space.lg }}>
-        <Heading eyebrow={trip?.title} title="Proposals" />
-      </Column>
-      <ProposalList query={query} proposals={proposals} navigation={navigation} empty="This trip has no proposals." />
+      <ProposalList
+        header={
+          <Column style={{ paddingBottom: space.lg }}>
+            <Heading eyebrow={trip?.title} title="Proposals" />
+          </Column>
+        }
+        query={query}
+        proposals={proposals}
+        navigation={navigation}
+        empty="This trip has no proposals."
+      />
     </Screen>
   )
 }

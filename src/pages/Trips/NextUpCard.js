@@ -5,7 +5,7 @@ import { IconButton } from '../../components/Button'
 import { Icon } from '../../components/Icon'
 import { SEGMENT_ICONS } from '../../components/segmentIcons'
 import { Text } from '../../components/Text'
-import { makeStyles, radius, space, TOUCH } from '../../components/theme'
+import { makeStyles, radius, space, TOUCH, useCramped } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { describeFlightStatus, isStale, statusAge } from '../../utils/flightStatus.js'
 import { startsAtLabel, summaryOf } from '../../utils/segments.js'
@@ -15,6 +15,7 @@ import { dotted } from '../../utils/words.js'
 /** @param {{ segment: import('../../utils/types.js').Segment, now: number, onPress: () => void }} props */
 export function NextUpCard({ segment, now, onPress }) {
   const styles = useStyles()
+  const cramped = useCramped()
   const { driver, startAt, localTz } = segment
   const status = segment.flight?.status
   const live = describeFlightStatus(segment)
@@ -30,8 +31,8 @@ export function NextUpCard({ segment, now, onPress }) {
             {live?.cancelled ? live.label : formatCountdown(startAt, now)}
           </Text>
         </View>
-        <View style={[styles.body, driver && styles.besideCall]}>
-          <Icon icon={SEGMENT_ICONS[segment.type]} size={24} tone="onFeature" />
+        <View style={[styles.body, driver && (cramped ? styles.aboveCall : styles.besideCall)]}>
+          {!cramped && <Icon icon={SEGMENT_ICONS[segment.type]} size={24} tone="onFeature" />}
           <View style={styles.words}>
             <Text variant="heading" tone="onFeature">
               {segment.title}
@@ -70,9 +71,16 @@ export function NextUpCard({ segment, now, onPress }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { gap: space.sm, padding: space.lg, borderRadius: radius.card, backgroundColor: colors.feature },
-  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', alignItems: 'center' },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
   body: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   besideCall: { paddingRight: TOUCH + space.sm },
+  aboveCall: { paddingBottom: TOUCH + space.xs },
   words: { flex: 1 },
   summary: { opacity: 0.85 },
   call: {

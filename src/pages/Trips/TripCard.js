@@ -37,6 +37,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   words: { gap: 2, paddingHorizontal: space.lg, paddingVertical: 14 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }))

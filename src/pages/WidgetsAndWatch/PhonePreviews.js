@@ -1,9 +1,9 @@
 import { View } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { SEGMENT_ICONS } from '../../components/segmentIcons'
-import { Text } from '../../components/Text'
 import { makeStyles, radius, space } from '../../components/theme'
 import { dotted } from '../../utils/words.js'
+import { PreviewText } from './PreviewText'
 import { countdownOf, deviceClock } from './wording'
 
 /** @typedef {{ face: import('../../utils/snapshotFace.js').Face, now: number }} Props */
@@ -13,19 +13,19 @@ export function LockPreview({ face, now }) {
   const styles = useStyles()
   return (
     <View style={styles.lock}>
-      <Text tone="onFeature" figures style={styles.clock}>
+      <PreviewText tone="onFeature" figures style={styles.clock}>
         {deviceClock(now)}
-      </Text>
+      </PreviewText>
       <View style={styles.lockWidget}>
         {!!face.type && <Icon icon={SEGMENT_ICONS[face.type]} tone="onFeature" />}
         <View style={styles.lockWords}>
-          <Text variant="strong" tone="onFeature" numberOfLines={1}>
+          <PreviewText variant="strong" tone="onFeature" numberOfLines={1}>
             {face.title}
-          </Text>
+          </PreviewText>
           {!!face.when && (
-            <Text variant="small" tone="onFeature" figures style={styles.quiet}>
+            <PreviewText variant="small" tone="onFeature" figures style={styles.quiet}>
               {dotted(face.when, countdownOf(face, now))}
-            </Text>
+            </PreviewText>
           )}
         </View>
       </View>
@@ -39,27 +39,27 @@ export function HomePreview({ face, now }) {
   return (
     <View style={styles.home}>
       <View style={styles.top}>
-        <Text variant="eyebrow" tone="featureAccent">
+        <PreviewText variant="eyebrow" tone="featureAccent">
           Next Up
-        </Text>
+        </PreviewText>
         {!!face.type && <Icon icon={SEGMENT_ICONS[face.type]} tone="onFeature" />}
       </View>
       <View style={styles.words}>
-        <Text variant="heading" tone="onFeature" numberOfLines={2}>
+        <PreviewText variant="heading" tone="onFeature" numberOfLines={2}>
           {face.title}
-        </Text>
+        </PreviewText>
         {!!face.detail && (
-          <Text variant="small" tone="onFeature" numberOfLines={1} style={styles.quiet}>
+          <PreviewText variant="small" tone="onFeature" numberOfLines={1} style={styles.quiet}>
             {face.detail}
-          </Text>
+          </PreviewText>
         )}
         {!!face.when && (
-          <Text variant="small" tone="onFeature" figures>
-            <Text variant="small" tone="onFeature" style={styles.time}>
+          <PreviewText variant="small" tone="onFeature" figures>
+            <PreviewText variant="small" tone="onFeature" style={styles.time}>
               {face.when}
-            </Text>
+            </PreviewText>
             {` · ${countdownOf(face, now)}`}
-          </Text>
+          </PreviewText>
         )}
       </View>
     </View>

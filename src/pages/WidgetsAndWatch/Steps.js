@@ -15,7 +15,7 @@ export function Steps({ guides, style }) {
           <View role="list" style={{ gap: space.xs }}>
             {steps.map((step, index) => (
               <View role="listitem" key={step} style={{ flexDirection: 'row', gap: space.md }}>
-                <Text variant="heading" tone="accent" style={{ minWidth: 12, fontSize: 18, lineHeight: 23 }}>
+                <Text variant="heading" tone="accent" size={18} style={{ minWidth: 12 }}>
                   {index + 1}
                 </Text>
                 <Text style={{ flex: 1 }}>{step}</Text>

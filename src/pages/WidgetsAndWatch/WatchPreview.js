@@ -3,30 +3,30 @@ import Navigation from 'lucide-react-native/icons/navigation'
 import Phone from 'lucide-react-native/icons/phone'
 import { View } from 'react-native'
 import { Icon } from '../../components/Icon'
-import { Text } from '../../components/Text'
 import { makeStyles, radius, space } from '../../components/theme'
 import { NO_TIME } from '../../utils/nextUp.js'
 import { currentOf, destinationClock } from '../../utils/snapshotReader.js'
 import { dotted } from '../../utils/words.js'
+import { PreviewText } from './PreviewText'
 import { deviceClock } from './wording'
 
 /** @param {{ children: string }} props */
 const Label = ({ children }) => (
-  <Text variant="eyebrow" tone="featureAccent" numberOfLines={1}>
+  <PreviewText variant="eyebrow" tone="featureAccent" numberOfLines={1}>
     {children}
-  </Text>
+  </PreviewText>
 )
 
 /** @param {{ title: string, line: string | null }} props */
 const Lines = ({ title, line }) => (
   <>
-    <Text variant="small" tone="onFeature" numberOfLines={1} style={{ fontWeight: '600' }}>
+    <PreviewText variant="small" tone="onFeature" numberOfLines={1} style={{ fontWeight: '600' }}>
       {title}
-    </Text>
+    </PreviewText>
     {!!line && (
-      <Text variant="small" tone="onFeature" figures numberOfLines={2} style={{ opacity: 0.75 }}>
+      <PreviewText variant="small" tone="onFeature" figures numberOfLines={2} style={{ opacity: 0.75 }}>
         {line}
-      </Text>
+      </PreviewText>
     )}
   </>
 )
@@ -44,18 +44,18 @@ export function WatchPreview({ snapshot, face, now }) {
   return (
     <View style={styles.pair}>
       <View role="group" aria-label="Watch face" style={styles.watch}>
-        <Text tone="onFeature" figures style={styles.clock}>
+        <PreviewText tone="onFeature" figures style={styles.clock}>
           {deviceClock(now)}
-        </Text>
+        </PreviewText>
         <View>
           <Label>Next Up</Label>
           <Lines title={face.title} line={dotted(face.when, face.note)} />
         </View>
         <View role="group" aria-label="Time where you land">
           <Label>{destination?.city ?? 'Where you land'}</Label>
-          <Text variant="strong" tone="onFeature" figures>
+          <PreviewText variant="strong" tone="onFeature" figures>
             {destination?.time ?? NO_TIME}
-          </Text>
+          </PreviewText>
         </View>
       </View>
       {contact && (
@@ -68,9 +68,9 @@ export function WatchPreview({ snapshot, face, now }) {
             {!!contact.callUrl && (
               <View style={[styles.key, styles.call]}>
                 <Icon icon={Phone} size={16} tone="feature" />
-                <Text variant="small" tone="feature" style={styles.callLabel}>
+                <PreviewText variant="small" tone="feature" style={styles.callLabel}>
                   Call
-                </Text>
+                </PreviewText>
               </View>
             )}
             {driver &&

@@ -26,6 +26,8 @@ export function split(questions) {
   return parts
 }
 
+export const QUESTION_SETS = ['questions.txt', 'looserQuestions.txt']
+
 /** Without a model, source 1 is the best passage's article. */
 export function evaluate(questions) {
   const marked = questions.map((asked) => {

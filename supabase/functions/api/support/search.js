@@ -26,6 +26,8 @@ const LEAST_COVERAGE = 0.5
 const CREDIT = { passage: 1, article: 0.6, help: 0.25 }
 /** An unknown name, such as a person's or a city's, says less against a question than another unknown word. */
 const NAME_WEIGHT = 0.3
+/** A word that only a few passages use may be there by chance, so it weighs no more than if this many did. */
+const FEWEST_HOLDERS = 3
 const MOST_PASSAGES = 5
 
 /** @param {Role} role */
@@ -59,7 +61,9 @@ function readTerms(question, { passages, holders, correct }) {
   )
   return [...new Map(words.map((word) => [termOf(word), word]))].map(([term, word]) => {
     const found = holders.get(term) ?? []
-    const rarity = Math.log(1 + passages.length / (found.length + 1))
+    const rarity = Math.log(
+      1 + passages.length / (found.length ? Math.max(found.length, FEWEST_HOLDERS) + 1 : 1),
+    )
     return {
       term,
       holders: found,
@@ -80,6 +84,12 @@ function coverage(terms, passage) {
   return covered / total
 }
 
+/** From 1 to 2, as a question asks for more of what a heading names. @param {Term[]} terms @param {Passage} passage */
+function headingFit(terms, { heading }) {
+  const named = wordsOf(heading).map(termOf)
+  return 1 + terms.filter(({ term }) => named.includes(term)).length / Math.max(named.length, 2)
+}
+
 /** The passages that answer a question, best first, or none if the help does not cover it.
  * @param {string} question @param {Role} role @returns {Match[]} */
 export function findPassages(question, role) {
@@ -94,7 +104,8 @@ export function findPassages(question, role) {
     const passage = library.passages[id]
     const covered = coverage(terms, passage)
     // MiniSearch multiplies by the number of terms found. Coverage does that job, and knows their weight.
-    return { passage, covered, score: (score / queryTerms.length) * covered * READS[role][passage.audience] }
+    const relevance = (score / queryTerms.length) * covered ** 3 * headingFit(terms, passage)
+    return { passage, covered, score: relevance * READS[role][passage.audience] }
   })
   const best = matches.sort((a, b) => b.score - a.score).slice(0, MOST_PASSAGES)
   return best[0]?.covered >= LEAST_COVERAGE ? best : []

@@ -24,7 +24,7 @@ export const FILLER = new Set(
  * @type {[RegExp, string][]} */
 export const PHRASES = [
   [
-    /\b(no|without( an?| any)?|bad|poor|lose|lost|(dont|not) have( an?| any)?) (mobile |phone |cell )?(signal|internet|wifi|wi fi|data|reception|service|coverage|network|connection)\b/g,
+    /\b(no|without( an?| any)?|bad|poor|lose|lost|(dont|wont|not) have( an?| any)?) (mobile |phone |cell )?(signal|internet|wifi|wi fi|data|reception|service|coverage|network|connection)\b/g,
     'offline',
   ],
   [/\b((air|aero)?plane|flight) mode\b/g, 'offline'],
@@ -49,6 +49,7 @@ export const PHRASES = [
   [/\b(go|goes|going|went|gone) through\b/g, 'succeed'],
   [/\b(credit|debit) cards?\b/g, 'card'],
   [/\btravel (agent|advisor|adviser|planner|consultant)\b/g, 'advisor'],
+  [/\b(hasnt|havent|not|never|didnt) (yet |been )?(paid|pay)\b/g, 'unpaid'],
   [/\bmy cut\b/g, 'commission'],
   [/\bset(ting)? up\b/g, 'add'],
 ]
@@ -69,6 +70,8 @@ export const SAME_WORDS = `
   confirmation reference ref pnr locator
   contact reach
   copy duplicate clone reuse
+  cruise ship boat yacht
+  currency euro dollar pound sterling yen franc usd eur gbp
   decline reject refuse
   delay late
   directions navigate navigation map route

@@ -3,16 +3,11 @@ import { formatDate } from '../src/utils/time.js'
 import { appSaved, button, deviceContents, heading, shown } from './testing/app.js'
 import { seriousFindings } from './testing/axe.js'
 import { expect, test } from './testing/fixtures.js'
+import { field, fill, loseReply, press } from './testing/forms.js'
 import { inDays, segment } from './testing/people.js'
 
-const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true })
 const group = (page, name) => page.getByRole('group', { name, exact: true })
 const tick = (page, name) => page.getByRole('checkbox', { name })
-const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click()
-
-async function fill(scope, fields) {
-  for (const [label, text] of Object.entries(fields)) await field(scope, label).fill(text)
-}
 
 const booking = (title, price, more) => segment({ title, price, at: `${inDays(12)} 10:00`, ...more })
 const bill = (advisor, tripId, lines) =>
@@ -151,7 +146,7 @@ test('mixed currencies, unreadable amounts and a lost reply lose nothing, and ma
 
   await fill(page, { Amount: '125' })
   await tick(page, /Ryokan/).click()
-  await page.route('**/rpc/create_invoice', (route) => route.fetch().then(() => route.abort()), { times: 1 })
+  await page.route('**/rpc/create_invoice', loseReply, { times: 1 })
   await press(page, 'Create invoice')
   await expect(shown(page, /What you typed is still here/)).toBeVisible()
   await expect(field(page, 'Description')).toHaveValue('Planning fee')
@@ -186,6 +181,7 @@ test('cancelling an invoiced booking leads the advisor to void, and the client s
   await page.getByRole('dialog').getByRole('button', { name: 'Void invoice' }).click()
   for (const each of [page, phone]) await expect(shown(each, /This invoice is void/)).toBeVisible()
   await expect(button(phone, /^Pay/)).toHaveCount(0)
+  await expect(shown(page, /commission/i)).toHaveCount(0)
   await press(page, 'Back')
   await expect(button(page, /Invoice 1001/)).toHaveCount(0)
 })

@@ -19,11 +19,11 @@ const test = base.extend({
       title,
 
       /** Resolves to the address of its Checkout. */
-      async invoice(amount) {
+      async invoice(amount, currency = 'EUR') {
         const invoice = {
           id: randomUUID(),
           tripId: id,
-          currency: 'EUR',
+          currency,
           lines: [{ description: 'Villa', amount }],
         }
         await advisor.call('create_invoice', { invoice })
@@ -116,6 +116,17 @@ test.describe('with a saved card', () => {
     await button(page, 'Pay €8,440.00').click()
     await expect(shown(page, 'Paid in full')).toBeVisible()
     expect(await trip.charges()).toEqual(['10000.00', '8440.00'])
+  })
+
+  test('¥4,188,000 is paid in parts that a card takes', async ({ device, client, trip }) => {
+    const page = await device({ as: client, path: await trip.invoice('4188000', 'JPY') })
+    for (let part = 0; part < 2; part++) {
+      await button(page, 'Pay ¥1,400,000').click()
+      await button(page, 'Done').click()
+    }
+    await button(page, 'Pay ¥1,388,000').click()
+    await expect(shown(page, 'Paid in full')).toBeVisible()
+    expect(await trip.charges()).toEqual(['1400000', '1400000', '1388000'])
   })
 
   test('a refused charge shows the reason, leaves the invoice open and offers the checkout', async ({

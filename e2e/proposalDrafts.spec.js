@@ -2,16 +2,11 @@ import { formatDate, toInstant, toMs } from '../src/utils/time.js'
 import { button, deviceContents, heading, shown } from './testing/app.js'
 import { seriousFindings } from './testing/axe.js'
 import { expect, test } from './testing/fixtures.js'
+import { choose, field, fill } from './testing/forms.js'
 import { inDays, segment } from './testing/people.js'
 import { propose } from './testing/proposals.js'
 
-const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true })
-const choose = (page, name) => page.getByRole('radio', { name }).click()
 const typed = (days) => formatDate(inDays(days), 'D MMM')
-
-async function fill(page, fields) {
-  for (const [label, text] of Object.entries(fields)) await field(page, label).fill(text)
-}
 
 async function typeTour(page, title, more) {
   await choose(page, 'Tour')

@@ -29,6 +29,19 @@ test('each listed account signs in and sees its own trips', async () => {
   assert.deepEqual(seen['other@example.com'], ['Marrakesh and the Atlas: active'])
 })
 
+test('invoices are numbered in the order of their dates, and each that stands earns a commission', async () => {
+  const invoices = await stack.sql(`
+    select number, state, exists (
+      select from public.invoice_lines l join public.line_commissions c on c.line_id = l.id where l.invoice_id = i.id
+    ) as earns
+    from public.invoices i order by created_at`)
+  assert.deepEqual(
+    invoices.map(({ number }) => number),
+    [1001, 1002, 1003, 1004, 1005, 1006, 1007, 1008],
+  )
+  assert.ok(invoices.every(({ state, earns }) => earns || state === 'void'))
+})
+
 test('the editors can read every phone number back', () => {
   for (const phone of JSON.stringify(demoAgencies(Date.now())).match(/\+\d{7,}/g)) {
     assert.equal(parsePhone(phone), phone)

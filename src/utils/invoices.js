@@ -84,6 +84,15 @@ export function outdatedWarning(invoice, role) {
   return `${cause} It has a payment ${isZero(invoice.amountPaid) ? 'under way' : 'on it'}, so it cannot be voided.`
 }
 
+/** Why the prices in a proposal no longer apply, going by the invoice that it opened. @param {InvoiceSummary} invoice */
+export function changeSinceApproval({ number, state, outdated }) {
+  if (state === 'void')
+    return `Invoice ${number} has been voided. These are the prices as they were proposed.`
+  return outdated
+    ? 'A booking has since been cancelled or repriced. These are the prices as they were proposed.'
+    : null
+}
+
 /** One line about a trip's open invoices. @param {InvoiceSummary[]} invoices At least one. */
 export function describeOpenInvoices(invoices) {
   const outdated = invoices.filter((invoice) => invoice.outdated).length

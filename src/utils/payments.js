@@ -1,6 +1,6 @@
 import { invalid } from './errors.js'
 import { isZero } from './invoices.js'
-import { formatAmount, parseAmount, subtractAmounts } from './money.js'
+import { formatAmount, parseAmount, subtractAmounts, sumAmounts } from './money.js'
 
 /**
  * @typedef {object} Payment
@@ -25,15 +25,53 @@ import { formatAmount, parseAmount, subtractAmounts } from './money.js'
 /** `balance` is what the payer saw, and the server refuses if it has changed.
  * @typedef {{ invoiceId?: string, amount?: string, balance?: string, methodId?: string, save?: boolean }} PaymentInput */
 
-/** Mollie's default ceilings in euros. An agency can have them raised, so they only suggest an amount. */
-const CEILINGS = { card: '10000.00', mandate: '1000.00' }
+/** Mollie's default ceilings are in euros. An agency can have them raised, so they only suggest an amount. */
+const CEILINGS = { card: '10000', mandate: '1000' }
+
+/** Round figures a tenth or more under the card ceiling, which leaves room for the exchange rate to move.
+ * @type {Record<string, string>} */
+const CARD_CEILINGS = {
+  AED: '35000',
+  AUD: '14000',
+  CAD: '13000',
+  CHF: '8000',
+  CZK: '200000',
+  DKK: '65000',
+  GBP: '7500',
+  HKD: '75000',
+  HUF: '3500000',
+  ILS: '35000',
+  ISK: '1300000',
+  JPY: '1400000',
+  NOK: '100000',
+  NZD: '16000',
+  PHP: '550000',
+  PLN: '38000',
+  RON: '45000',
+  SEK: '100000',
+  SGD: '13000',
+  USD: '10000',
+  ZAR: '175000',
+}
 
 /** @param {string} a @param {string} b @param {string} currency */
 const exceeds = (a, b, currency) => subtractAmounts(b, a, currency).startsWith('-')
 
 /** The usual ceiling, if the balance is over it. @param {PaymentMethod['kind']} kind @param {string} balance @param {string} currency */
-export const ceilingBelow = (kind, balance, currency) =>
-  currency === 'EUR' && exceeds(balance, CEILINGS[kind], currency) ? CEILINGS[kind] : null
+export function ceilingBelow(kind, balance, currency) {
+  const ceiling = currency === 'EUR' ? CEILINGS[kind] : CARD_CEILINGS[currency]
+  return ceiling && exceeds(balance, ceiling, currency) ? sumAmounts([ceiling], currency) : null
+}
+
+/**
+ * What to ask for at once. With no saved method it is the hosted checkout, which in euros also has ways to pay
+ * that take more than a card does.
+ * @param {PaymentMethod | undefined} method @param {string} balance @param {string} currency
+ */
+export const suggestedAmount = (method, balance, currency) =>
+  !method && currency === 'EUR'
+    ? balance
+    : (ceilingBelow(method?.kind ?? 'card', balance, currency) ?? balance)
 
 /** @param {string} text @param {string} balance @param {string} currency */
 export function readPaymentAmount(text, balance, currency) {
@@ -50,6 +88,10 @@ export const methodName = ({ label, last4 }) => (last4 ? `${label} ···· ${la
 
 /** A card lasts to the end of its month. @param {PaymentMethod} method @param {number} now */
 export const hasExpired = ({ expiry }, now) => !!expiry && expiry < new Date(now).toISOString().slice(0, 7)
+
+/** A direct debit takes only euros. @param {PaymentMethod} method @param {string} currency @param {number} now */
+export const canPay = (method, currency, now) =>
+  !hasExpired(method, now) && (method.kind === 'card' || currency === 'EUR')
 
 /** @param {PaymentMethod} method @param {number} now */
 export function methodDetail(method, now) {

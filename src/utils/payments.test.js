@@ -1,6 +1,14 @@
 import fc from 'fast-check'
 import { formatAmount } from './money.js'
-import { ceilingBelow, describeFailure, methodDetail, needsCheckout, readPaymentAmount } from './payments.js'
+import {
+  canPay,
+  ceilingBelow,
+  describeFailure,
+  methodDetail,
+  needsCheckout,
+  readPaymentAmount,
+  suggestedAmount,
+} from './payments.js'
 
 const failed = (changes) => ({ invoiceId: 'i', kind: 'saved', state: 'failed', inFlight: false, ...changes })
 
@@ -24,11 +32,23 @@ test('a typed amount is taken exactly when it is above 0 and within the balance'
   )
 })
 
-test('a ceiling is suggested only for a euro balance above it', () => {
+test('a ceiling is suggested only for a balance above it', () => {
   expect(ceilingBelow('card', '10000.00', 'EUR')).toBeNull()
   expect(ceilingBelow('card', '10000.01', 'EUR')).toBe('10000.00')
   expect(ceilingBelow('mandate', '1000.01', 'EUR')).toBe('1000.00')
   expect(ceilingBelow('card', '184000', 'JPY')).toBeNull()
+  expect(ceilingBelow('card', '4188000', 'JPY')).toBe('1400000')
+})
+
+test('the hosted checkout is asked for a whole euro balance, but in other currencies for what a card takes', () => {
+  expect(suggestedAmount(undefined, '18440.00', 'EUR')).toBe('18440.00')
+  expect(suggestedAmount({ kind: 'card' }, '18440.00', 'EUR')).toBe('10000.00')
+  expect(suggestedAmount(undefined, '18440.00', 'GBP')).toBe('7500.00')
+  expect(suggestedAmount(undefined, '440.00', 'GBP')).toBe('440.00')
+})
+
+test('a direct debit is offered only in euros', () => {
+  expect(['EUR', 'GBP'].map((code) => canPay({ kind: 'mandate' }, code, 0))).toEqual([true, false])
 })
 
 test('a card lasts to the end of its month', () => {

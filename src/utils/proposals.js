@@ -8,7 +8,7 @@ import {
   localTime,
   timeAgo,
   toMs,
-  zoneLabel,
+  zoneTime,
 } from './time.js'
 import { capitalise, count, dotted } from './words.js'
 
@@ -78,7 +78,7 @@ export function timeLeft(expiresAt, now) {
 
 /** "Thu 7 Jan, 14:00 London time". @param {string} instant @param {string} tz */
 export const formatDeadline = (instant, tz) =>
-  `${formatDate(localDate(instant, tz))}, ${localTime(instant, tz)} ${zoneLabel(tz)} time`
+  `${formatDate(localDate(instant, tz))}, ${localTime(instant, tz)} ${zoneTime(tz)}`
 
 /** The countdown of a pending proposal, or the age of any other. @param {Proposal} proposal @param {number} now */
 export function timingOf(proposal, now) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { blankExpiry, CHOSEN_TIME, readExpiry } from './proposalExpiry.js'
-import { describeLine, stateAt, timeLeft, timingOf } from './proposals.js'
+import { formatDeadline, describeLine, stateAt, timeLeft, timingOf } from './proposals.js'
 import { booked, bookedFlight } from './testing/segments.js'
 import { DAY, HOUR, MINUTE, toMs } from './time.js'
 
@@ -69,4 +69,9 @@ describe('an expiry', () => {
     expect(until('28 Mar', '01:30').errors['until.time']).toMatch(/clocks go forward/)
     expect(until('2 Mar', '12:00', 'Lond').errors.zone).toMatch(/Choose a time zone/)
   })
+})
+
+test('a deadline names its place’s time, and UTC by itself', () => {
+  expect(formatDeadline('2027-01-05T02:47:00Z', 'Asia/Tokyo')).toBe('Tue 5 Jan, 11:47 Tokyo time')
+  expect(formatDeadline('2027-01-05T02:47:00Z', 'Etc/UTC')).toBe('Tue 5 Jan, 02:47 UTC')
 })

@@ -1,5 +1,5 @@
 import { isStay } from './segments.js'
-import { HOUR, formatDate, formatDuration, toMs, wallTime, zoneLabel } from './time.js'
+import { HOUR, formatDate, formatDuration, toMs, wallTime, zoneTime } from './time.js'
 import { capitalise, foldForSearch } from './words.js'
 
 /** @typedef {import('./segmentForm.js').Draft | import('./types.js').Segment} Item */
@@ -13,7 +13,7 @@ const nameOf = ({ flight, title }) =>
 /** "28 Mar at 17:50, Tokyo time". @param {string} instant @param {string} tz */
 function when(instant, tz) {
   const { date, time } = wallTime(instant, tz)
-  return `${formatDate(date, 'D MMM')} at ${time}, ${zoneLabel(tz)} time`
+  return `${formatDate(date, 'D MMM')} at ${time}, ${zoneTime(tz)}`
 }
 
 /** @param {Item} a @param {Item} b */

@@ -27,6 +27,9 @@ export function zoneOf(tz) {
 /** "America/New_York" reads as "New York". @param {string} tz */
 export const zoneLabel = (tz) => tz.slice(tz.lastIndexOf('/') + 1).replace(/_/g, ' ')
 
+/** "New York time", or "UTC", which is no place. @param {string} tz */
+export const zoneTime = (tz) => (/^(Etc\/)?(UTC|GMT)$/.test(tz) ? zoneLabel(tz) : `${zoneLabel(tz)} time`)
+
 /**
  * The date and time on the clocks of a zone. Plain arithmetic, since a timeline calls it for every row.
  * @param {Instant} instant @param {string} tz

@@ -29,8 +29,10 @@ function movesOf({ type, startAt, endAt, localTz, endTz }) {
  *   two when they live through it twice, the later first.
  */
 export function whereabouts(segments, destinationTz) {
-  const moves = segments.flatMap(movesOf)
+  /** @type {Move[] | undefined} */
+  let moves
   return (date, time) => {
+    moves ??= segments.flatMap(movesOf) // Not before it is asked, so that a long trip's editor opens no slower.
     const wall = `${date} ${time}`
     const made = moves.filter((move) => move.since <= wall)
     const crossing = made.find((move) => move.repeatsUntil && wall < move.repeatsUntil)

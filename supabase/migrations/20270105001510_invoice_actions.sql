@@ -12,11 +12,14 @@ create function private.segment_line(segment public.segments) returns private.ne
 language plpgsql stable set search_path = '' as $$
 declare
   line private.new_line;
+  flight public.flight_rows;
 begin
+  select * into flight from public.flight_rows f where f.segment_id = segment.id;
   line.description := segment.title;
+  -- A delay can move the segment past midnight, but not the flight that was bought.
   line.detail := concat_ws(' · ',
-    to_char(private.local_time(segment.start_at, segment.local_tz), 'FMDD Mon YYYY'),
-    (select private.describe_flight(f) from public.flight_rows f where f.segment_id = segment.id));
+    to_char(coalesce(flight.date, private.local_time(segment.start_at, segment.local_tz)::date), 'FMDD Mon YYYY'),
+    private.describe_flight(flight));
   line.amount := coalesce(segment.price, 0);
   line.commission := private.commission_of(segment.id);
   line.segment_id := segment.id;

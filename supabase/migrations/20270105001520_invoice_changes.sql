@@ -42,6 +42,8 @@ begin
       when new.price is null then 'no longer has a price'
       else 'now costs ' || private.format_amount(new.price, new.currency)
     end));
+  else -- Its commission may have changed while the price was another.
+    perform private.bill_commission(new.id, new.advisor_id, private.commission_of(new.id));
   end if;
   return null;
 end $$;
@@ -66,17 +68,23 @@ create trigger note_cancellation_on_invoices after update on public.trips
   execute function private.note_trip_cancellation();
 
 -- A commission that is entered or corrected later reaches the invoice, as long as the price is the one billed.
-create function private.follow_segment_commission() returns trigger
-language plpgsql security definer set search_path = '' as $$
+create function private.bill_commission(segment_id uuid, advisor_id text, amount numeric) returns void
+language plpgsql set search_path = '' as $$
 declare
   line uuid := (
-    select id from public.invoice_lines
-    where segment_id = coalesce(new.segment_id, old.segment_id) and live and segment_change is null);
+    select id from public.invoice_lines l
+    where l.segment_id = bill_commission.segment_id and live and segment_change is null);
 begin
   if line is not null then
     delete from public.line_commissions where line_id = line;
-    insert into public.line_commissions select line, new.advisor_id, new.amount where new.amount is not null;
+    insert into public.line_commissions select line, advisor_id, amount where amount is not null;
   end if;
+end $$;
+
+create function private.follow_segment_commission() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.bill_commission(coalesce(new.segment_id, old.segment_id), new.advisor_id, new.amount);
   return null;
 end $$;
 

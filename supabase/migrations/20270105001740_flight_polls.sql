@@ -5,6 +5,8 @@ create table private.flight_polls (
   date date,
   polled_at timestamptz not null,
   claim uuid not null,
+  retry_at timestamptz, -- Set after a 429.
+  refusals int not null default 0, -- How many of those came in a row.
   primary key (carrier, number, date)
 );
 create index on private.flight_polls (polled_at);
@@ -48,14 +50,14 @@ $$;
 create function private.due_flights(instant timestamptz)
 returns table (carrier text, number text, date date, due_at timestamptz, flight_row_ids uuid[])
 language sql stable set search_path = '' as $$
-  select w.carrier, w.number, w.date, coalesce(p.polled_at + w.every, '-infinity'), w.ids
+  select w.carrier, w.number, w.date, coalesce(least(p.polled_at + w.every, p.retry_at), '-infinity'), w.ids
   from (
     select (flight).carrier, (flight).number, feed_date as date, min(every) as every, array_agg((flight).id) as ids
     from private.watched_flights(instant)
     group by 1, 2, 3
   ) w
   left join private.flight_polls p using (carrier, number, date)
-  where p.polled_at is null or p.polled_at + w.every <= instant
+  where p.polled_at is null or least(p.polled_at + w.every, p.retry_at) <= instant
 $$;
 
 -- The longest overdue flights, each with how long to wait for its turn. A flight counts as polled once claimed,
@@ -78,9 +80,11 @@ begin
     limit least(batch, greatest(0, ceil((longest_wait - first_wait) * calls_per_second)))
   ), noted as (
     -- Rounded down to the job's tick, or each interval would run a tick over.
-    insert into private.flight_polls
+    insert into private.flight_polls as p (carrier, number, date, polled_at, claim)
     select carrier, number, date, date_bin('10 seconds', instant, 'epoch'), claim from due
-    on conflict (carrier, number, date) do update set polled_at = excluded.polled_at, claim = excluded.claim
+    on conflict (carrier, number, date) do update
+    set polled_at = excluded.polled_at, claim = excluded.claim, retry_at = null,
+      refusals = case when p.retry_at is null then 0 else p.refusals end
   )
   select coalesce(json_agg(json_build_object(
     'carrier', carrier, 'number', number, 'date', date, 'claim', claim,
@@ -105,6 +109,16 @@ begin
   perform from private.flight_feed_pace for update; -- The clock is read after any wait for another run.
   return private.claim_flights(calls_per_second, clock_timestamp());
 end $$;
+
+-- After a 429 the flight is due again in 10 seconds, then 20, 40 and so on, so a spent quota is not hammered.
+create function public.retry_flight(poll json) returns json
+language sql security definer set search_path = '' as $$
+  update private.flight_polls
+  set retry_at = now() + interval '10 seconds' * 2 ^ least(refusals, 6), refusals = refusals + 1
+  where (carrier, number, date, claim) =
+    (poll ->> 'carrier', poll ->> 'number', (poll ->> 'date')::date, (poll ->> 'claim')::uuid)
+  returning to_json(retry_at)
+$$;
 
 -- A reading holds only the fields that the reply had, so a missing one erases nothing.
 create function private.take_reading(flight public.flight_rows, reading jsonb) returns void
@@ -177,15 +191,14 @@ end $$;
 -- The schedule calls this, and so does each run as it ends, which hands a backlog on without waiting for a tick.
 create function public.start_flight_poll() returns json
 language plpgsql security definer set search_path = '' as $$
-declare
-  any_due boolean := exists (select from private.due_flights(now()));
 begin
-  if any_due then
-    perform private.call_server('flights');
+  if not exists (select from private.due_flights(now())) then
+    return to_json(false);
   end if;
-  return to_json(any_due);
+  return to_json(private.start_unless_paused('flights'));
 end $$;
 
 select cron.schedule('poll-flights', '10 seconds', 'select public.start_flight_poll()');
 
-grant execute on function public.claim_flights, public.record_flight, public.start_flight_poll to service_role;
+grant execute on function public.claim_flights, public.record_flight, public.retry_flight, public.start_flight_poll
+  to service_role;

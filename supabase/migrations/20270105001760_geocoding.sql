@@ -14,7 +14,7 @@ begin
   -- One call serves all the segments of a save.
   if current_setting('itinerary.geocoding_started', true) is distinct from 'yes' then
     perform set_config('itinerary.geocoding_started', 'yes', true);
-    perform private.call_server('geocoding');
+    perform private.start_unless_paused('geocoding');
   end if;
   return null;
 end $$;
@@ -80,7 +80,8 @@ begin
 end $$;
 
 select cron.schedule('geocode-addresses', '* * * * *', $$
-  select private.call_server('geocoding') where exists (select from private.address_lookups where due_at <= now())
+  select private.start_unless_paused('geocoding')
+  where exists (select from private.address_lookups where due_at <= now())
 $$);
 
 grant execute on function public.claim_addresses, public.record_address to service_role;

@@ -129,5 +129,8 @@ test('with no key the job says so, and the addresses wait for one', async (t) =>
     headers: { Authorization: `Bearer ${env.JOB_SECRET}` },
   })
   assert.match((await reply.json()).message, /LOCATION_API_KEY/)
+  assert.deepEqual(await agency.stack.sql(`select private.start_unless_paused('geocoding') as started`), [
+    { started: false },
+  ])
   assert.deepEqual(await geocode(), { tried: 1 })
 })

@@ -8,7 +8,7 @@ import { formatDayShift, formatDuration } from '../../utils/time.js'
 import { capitalise } from '../../utils/words.js'
 import { Button } from '../Button'
 import { Card } from '../Card'
-import { AmountField } from '../form/AmountField'
+import { AmountField, CurrencyField } from '../form/AmountField'
 import { ChoiceField } from '../form/ChoiceField'
 import { CommissionField } from '../form/CommissionField'
 import { FieldRow } from '../form/layout'
@@ -86,8 +86,11 @@ function FlightCard({ leg, index, isRequired, ...shared }) {
         </FieldRow>
         {withTimes && <FlightTimes name={name} leg={leg} from={from} near={near} />}
         <ChoiceField name={`${name}.cabin`} label="Cabin" choices={CABIN_CHOICES} />
-        <AmountField name={`${name}.fare`} label="Fare" choosesCurrency={isRequired} />
-        <CommissionField name={`${name}.commission`} hidden={!withCommission} />
+        <FieldRow>
+          <AmountField name={`${name}.fare`} label="Fare" />
+          {isRequired && <CurrencyField name="currency" />}
+          <CommissionField name={`${name}.commission`} hidden={!withCommission} />
+        </FieldRow>
         {!isRequired && <Button kind="quiet" label={`Remove flight ${index + 1}`} onPress={remove} />}
       </Card>
     </View>

@@ -2,7 +2,6 @@ import { CURRENCIES, SYMBOLS } from '../../utils/currencies.js'
 import { amountToText, formatAmount, parseAmount } from '../../utils/money.js'
 import { searchCurrencies } from '../../utils/options.js'
 import { Text } from '../Text'
-import { FieldRow } from './layout'
 import { SearchField } from './SearchField'
 import { LITERAL, TextField } from './TextField'
 import { useFormField, useValue } from './useFormField'
@@ -23,11 +22,8 @@ export function CurrencyField({ name }) {
   )
 }
 
-/**
- * An amount in the form's `currency`. One amount on a form sets `choosesCurrency`.
- * @param {{ name: string, label: string, hint?: string, choosesCurrency?: boolean }} props
- */
-export function AmountField({ name, label, hint, choosesCurrency }) {
+/** An amount in the form's `currency`. @param {{ name: string, label: string, hint?: string }} props */
+export function AmountField({ name, label, hint }) {
   const currency = useValue('currency')
   const isBare = /^[\d.,' ]*$/.test(useValue(name))
   const isKnown = CURRENCIES.some(({ code }) => code === currency)
@@ -37,14 +33,11 @@ export function AmountField({ name, label, hint, choosesCurrency }) {
     return text === amountToText(amount, currency) ? text : formatAmount(amount, currency)
   }
   return (
-    <FieldRow>
-      <TextField
-        {...LITERAL}
-        {...{ name, label, hint, understand }}
-        inputMode="decimal"
-        before={isBare && isKnown && <Text tone="muted">{SYMBOLS[currency] ?? currency}</Text>}
-      />
-      {choosesCurrency && <CurrencyField name="currency" />}
-    </FieldRow>
+    <TextField
+      {...LITERAL}
+      {...{ name, label, hint, understand }}
+      inputMode="decimal"
+      before={isBare && isKnown && <Text tone="muted">{SYMBOLS[currency] ?? currency}</Text>}
+    />
   )
 }

@@ -15,6 +15,7 @@ import { useFormField } from './useFormField'
 export function Choices({ label, labelHidden, choices, value, onChange, error }) {
   const styles = useStyles()
   const isStrip = choices.some(({ icon }) => icon)
+  const isToggle = choices.length === 2
   return (
     <View style={styles.field}>
       {!isStrip && !labelHidden && (
@@ -36,10 +37,18 @@ export function Choices({ label, labelHidden, choices, value, onChange, error })
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(choice.value)}
-              style={[styles.choice, isStrip && styles.tile, chosen && styles.chosen]}
+              style={[
+                styles.choice,
+                isStrip ? styles.tile : styles.inset,
+                isToggle && styles.half,
+                chosen && styles.chosen,
+              ]}
             >
               {choice.icon && <Icon icon={choice.icon} tone={tone} />}
-              <Text variant={isStrip ? 'caption' : 'small'} tone={tone}>
+              <Text
+                variant={isStrip ? 'caption' : isToggle ? (chosen ? 'strong' : 'body') : 'small'}
+                tone={tone}
+              >
                 {choice.label}
               </Text>
             </Touchable>
@@ -55,7 +64,7 @@ export function Choices({ label, labelHidden, choices, value, onChange, error })
   )
 }
 
-/** @param {{ name: string, label: string, choices: Choice[] }} props */
+/** @param {{ name: string, label: string, labelHidden?: boolean, choices: Choice[] }} props */
 export function ChoiceField({ name, ...rest }) {
   const { value, change, error } = useFormField(name)
   return <Choices value={value} onChange={change} error={error} {...rest} />
@@ -80,6 +89,9 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 2,
     borderRadius: radius.control - 1,
   },
+  // The edge insets the chosen one without shrinking what can be tapped.
+  inset: { borderWidth: 3, borderColor: colors.surface },
+  half: { minWidth: '50%' },
   tile: { gap: space.xs, paddingVertical: space.sm },
   chosen: { backgroundColor: colors.primary },
 }))

@@ -5,5 +5,5 @@ import { AmountField } from './AmountField'
  * @param {{ name: string, label?: string, hidden?: boolean }} props
  */
 export function CommissionField({ name, label = 'Commission', hidden }) {
-  return hidden ? null : <AmountField name={name} label={label} hint="Part of the price. Only you see it." />
+  return hidden ? null : <AmountField name={name} label={label} hint="Included. Only you see it." />
 }

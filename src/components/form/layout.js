@@ -1,6 +1,6 @@
 import { createContext, Fragment, use, useId, useLayoutEffect, useRef, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
-import { space, useWide } from '../theme'
+import { space, useTextScale, useWide } from '../theme'
 import { reveal } from './scrolling'
 import { HostContext } from './useFormField'
 
@@ -41,16 +41,24 @@ export function UnderRow({ children }) {
 
 /** A field's share of its row. @param {number} width The least that it needs. @returns {import('../theme').Style} */
 export function useCell(width) {
-  const { fontScale } = useWindowDimensions()
-  return use(RowContext) ? { flexGrow: width, flexShrink: 1, flexBasis: width * fontScale } : undefined
+  const scale = useTextScale()
+  return use(RowContext) ? { flexGrow: width, flexShrink: 1, flexBasis: width * scale } : undefined
 }
 
-/** Side by side at a desk, and one after the other on a phone. @param {{ left: Node, right: Node }} props */
-export function TwoColumns({ left, right }) {
-  const wide = useWide()
+/** Side by side at a desk, and one after the other on a phone or in large text. @param {{ left: Node, right: Node, centred?: boolean }} props */
+export function TwoColumns({ left, right, centred }) {
+  const { width } = useWindowDimensions()
+  const scale = useTextScale()
+  const wide = useWide() && width / scale >= 700
   const column = { gap: space.lg, flex: wide ? 1 : undefined }
   return (
-    <View style={{ flexDirection: wide ? 'row' : 'column', gap: space.lg }}>
+    <View
+      style={{
+        flexDirection: wide ? 'row' : 'column',
+        alignItems: wide && centred ? 'center' : 'stretch',
+        gap: space.lg,
+      }}
+    >
       <View style={column}>{left}</View>
       <View style={column}>{right}</View>
     </View>

@@ -15,7 +15,13 @@ export function CommissionPanel({ invoice }) {
     )
   }
   return (
-    <Lines {...query.data} title="Commission" totalLabel="Your commission" currency={invoice.currency}>
+    <Lines
+      {...query.data}
+      plainTotal
+      title="Commission"
+      totalLabel="Your commission"
+      currency={invoice.currency}
+    >
       <Text variant="small">Part of the total. Only you see it, and you can hide it in Account.</Text>
     </Lines>
   )

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Card, Divider } from '../../components/Card'
 import { Text } from '../../components/Text'
-import { space } from '../../components/theme'
+import { space, useCramped } from '../../components/theme'
 import { formatAmount } from '../../utils/money.js'
+import { AmountRow } from '../AmountRow'
 
 /** @import { InvoiceLine } from '../../utils/invoices.js' */
 
@@ -14,19 +15,20 @@ const SHOWN_AT_FIRST = 8
 const CHANGES = { cancelled: 'Since cancelled', repriced: 'Since repriced' }
 
 /**
- * A card of amounts and their total, which is `plainTotal` where a larger balance follows it.
+ * A card of amounts and their total, which is `plainTotal` where it is not the figure to pay.
  * @param {{ lines: (Pick<InvoiceLine, 'id' | 'description' | 'amount'> & Partial<InvoiceLine>)[], total: string,
  *   currency: string, title?: string, totalLabel?: string, plainTotal?: boolean,
  *   children?: import('react').ReactNode }} props
  */
 export function Lines({ lines, total, currency, title, totalLabel = 'Total', plainTotal, children }) {
   const [showsAll, setShowsAll] = useState(false)
+  const cramped = useCramped()
   const shown = showsAll ? lines : lines.filter((line, index) => index < SHOWN_AT_FIRST || line.segmentChange)
   return (
     <Card title={title}>
       {shown.map(({ id, description, detail, amount, segmentChange }) => (
-        <View key={id} style={styles.line}>
-          <View style={styles.about}>
+        <View key={id} style={!cramped && styles.line}>
+          <View style={!cramped && styles.about}>
             <Text selectable>{description}</Text>
             {!!detail && <Text variant="small">{detail}</Text>}
             {!!segmentChange && (
@@ -42,14 +44,7 @@ export function Lines({ lines, total, currency, title, totalLabel = 'Total', pla
         <Button kind="quiet" label={`Show all ${lines.length} lines`} onPress={() => setShowsAll(true)} />
       )}
       {lines.length > 0 && <Divider />}
-      <View style={styles.line}>
-        <Text variant={plainTotal ? 'small' : 'strong'} style={styles.about}>
-          {totalLabel}
-        </Text>
-        <Text variant={plainTotal ? 'body' : 'heading'} figures selectable>
-          {formatAmount(total, currency)}
-        </Text>
-      </View>
+      <AmountRow label={totalLabel} figure={formatAmount(total, currency)} large={!plainTotal} />
       {children}
     </Card>
   )

@@ -1,4 +1,6 @@
+import Plus from 'lucide-react-native/icons/plus'
 import { View } from 'react-native'
+import { Button } from '../../components/Button'
 import { Chip } from '../../components/Chip'
 import { Freshness } from '../../components/Freshness'
 import { issuedOn } from '../../components/InvoiceRow'
@@ -43,8 +45,8 @@ export default function Checkout({ route, navigation }) {
         <Screen onBack={navigation.goBack} footer={footer}>
           <View style={{ gap: space.xs }}>
             <Heading eyebrow={dotted(`Invoice ${invoice.number}`, invoice.tripTitle)} title="Checkout" />
-            <View style={{ flexDirection: 'row', alignItems: 'center', gap: space.md }}>
-              <Text variant="small" style={{ flex: 1 }}>
+            <View style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md }}>
+              <Text variant="small" style={{ flexGrow: 1, flexShrink: 1 }}>
                 {dotted(isAdvisor && invoice.clientName, `Issued ${issuedOn(invoice)}`, invoice.currency)}
               </Text>
               <Chip {...invoiceStatus(invoice)} />
@@ -53,16 +55,25 @@ export default function Checkout({ route, navigation }) {
           {isVoid && <Notice tone="muted">This invoice is void. There is nothing to pay on it.</Notice>}
           {!!warning && <Notice tone="warning">{warning}</Notice>}
           {!!warning && voidAction}
+          {isVoid && isAdvisor && !invoice.tripCancelled && (
+            <Button
+              kind="secondary"
+              label="New invoice"
+              icon={Plus}
+              onPress={() => navigation.navigate('QuickInvoice', { tripId: invoice.tripId })}
+            />
+          )}
           <Lines
             lines={invoice.lines}
             total={invoice.total}
             currency={invoice.currency}
-            plainTotal={!isZero(invoice.amountPaid)}
+            plainTotal={isVoid || !isZero(invoice.amountPaid)}
+            totalLabel={isVoid ? 'Total before it was voided' : 'Total'}
           >
             {balance}
           </Lines>
           {ways}
-          {isAdvisor && !user.hideCommissions && <CommissionPanel invoice={invoice} />}
+          {isAdvisor && !user.hideCommissions && !isVoid && <CommissionPanel invoice={invoice} />}
           {!warning && voidAction}
           {!online && <Freshness online={false} saved now={now} updatedAt={query.dataUpdatedAt} />}
         </Screen>

@@ -2,17 +2,20 @@ import { useState } from 'react'
 import { deviceZone } from '../../api/deviceZone'
 import { Button } from '../../components/Button'
 import { Card, Row } from '../../components/Card'
+import { Confirm } from '../../components/form/Confirm'
 import { LinkRow } from '../../components/LinkRow'
+import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
+import { useInvoice } from '../../stores/invoices'
 import { useProposalActions } from '../../stores/proposalViews'
 import { useAccount } from '../../stores/session'
+import { changeSinceApproval } from '../../utils/invoices.js'
 import { formatDeadline } from '../../utils/proposals.js'
 import { Answer } from '../Proposals/Answer'
 import { InvoiceLink } from '../Proposals/InvoiceLink'
 import { Line, Total } from '../Proposals/Lines'
 import { Standing, useStateNow } from '../Proposals/Standing'
 import { useUndoBars } from '../Proposals/UndoBars'
-import { Confirm } from './Confirm'
 import { CopyButton } from './CopyButton'
 
 /** @param {import('.').Props} props */
@@ -20,7 +23,8 @@ function History({ proposal, navigation }) {
   const { tripId, tripTitle, sentAt, expiresAt, answeredAt, closedAt, declineReason } = proposal
   const state = useStateNow(proposal)
   /** @param {string} label @param {string | false | null} instant */
-  const row = (label, instant) => instant && <Row label={label} value={formatDeadline(instant, deviceZone())} />
+  const row = (label, instant) =>
+    instant && <Row label={label} value={formatDeadline(instant, deviceZone())} />
   return (
     <Card divided>
       {row('Sent', sentAt)}
@@ -29,9 +33,26 @@ function History({ proposal, navigation }) {
       {row('Withdrawn', state === 'withdrawn' && closedAt)}
       {row('Answered', answeredAt)}
       {declineReason && <Row stacked label="Reason" value={declineReason} />}
-      <LinkRow label={tripTitle} detail="Open the trip" onPress={() => navigation.navigate('TripDetail', { tripId })} />
+      <LinkRow
+        label={tripTitle}
+        detail="Open the trip"
+        onPress={() => navigation.navigate('TripDetail', { tripId })}
+      />
     </Card>
   )
+}
+
+/** @param {{ invoiceId: string }} props */
+function InvoiceChange({ invoiceId }) {
+  const invoice = useInvoice(invoiceId).data
+  const change = invoice && changeSinceApproval(invoice)
+  return !!change && <Notice tone="warning">{change}</Notice>
+}
+
+/** A proposal keeps the prices that were sent, so it must say when they no longer apply. @param {Pick<import('.').Props, 'proposal'>} props */
+function SinceSent({ proposal: { tripStatus, invoiceId } }) {
+  if (tripStatus === 'cancelled') return <Notice tone="warning">This trip has been cancelled.</Notice>
+  return !!invoiceId && <InvoiceChange invoiceId={invoiceId} />
 }
 
 /** A proposal that is no longer a draft, for either role. @param {import('.').Props} props */
@@ -49,6 +70,7 @@ export function Sent({ proposal, navigation }) {
       onBack={navigation.goBack}
       footer={useUndoBars([proposal])}
     >
+      <SinceSent proposal={proposal} />
       <Card>
         <Standing proposal={proposal} />
         {lines.map((line) => (
@@ -57,7 +79,11 @@ export function Sent({ proposal, navigation }) {
             key={line.id}
             line={line}
             currency={currency}
-            onPress={isOnTimeline ? () => navigation.navigate('SegmentDetail', { tripId, segmentId: line.id }) : undefined}
+            onPress={
+              isOnTimeline
+                ? () => navigation.navigate('SegmentDetail', { tripId, segmentId: line.id })
+                : undefined
+            }
           />
         ))}
         <Total proposal={proposal} />
@@ -65,8 +91,12 @@ export function Sent({ proposal, navigation }) {
         <InvoiceLink kind="primary" invoiceId={proposal.invoiceId} navigation={navigation} />
       </Card>
       <History proposal={proposal} navigation={navigation} />
-      {forClient && <Button kind="secondary" label="Message your advisor" onPress={() => navigation.navigate('Thread')} />}
-      {!forClient && proposal.tripStatus !== 'cancelled' && <CopyButton proposal={proposal} navigation={navigation} />}
+      {forClient && (
+        <Button kind="secondary" label="Message your advisor" onPress={() => navigation.navigate('Thread')} />
+      )}
+      {!forClient && proposal.tripStatus !== 'cancelled' && (
+        <CopyButton proposal={proposal} navigation={navigation} />
+      )}
       {!forClient && state === 'pending' && !proposal.commitAt && (
         <Button kind="danger" label="Withdraw" onPress={() => setWithdrawing(true)} />
       )}

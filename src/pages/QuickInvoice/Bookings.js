@@ -9,7 +9,7 @@ import { useValue } from '../../components/form/useFormField'
 import { Icon } from '../../components/Icon'
 import { QueryState } from '../../components/QueryState'
 import { Text } from '../../components/Text'
-import { space, TOUCH } from '../../components/theme'
+import { space, TOUCH, useCramped } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { useBillables } from '../../stores/invoices'
 import { hasAmounts } from '../../utils/invoiceForm.js'
@@ -27,6 +27,8 @@ const inOrder = (bookings) => bookings.sort((a, b) => toMs(a.startAt) - toMs(b.s
 /** @param {{ booking: Billable, ticked: boolean, clashes: boolean, onTick: (bookings: Billable[], ticked: boolean) => void }} props */
 function BookingOption({ booking, ticked, clashes, onTick }) {
   const { title, startAt, localTz, price, currency } = booking
+  const cramped = useCramped()
+  const figure = <Text figures>{price ? formatAmount(price, currency) : 'No price yet'}</Text>
   return (
     <Touchable
       role="checkbox"
@@ -39,13 +41,14 @@ function BookingOption({ booking, ticked, clashes, onTick }) {
       <View style={styles.about}>
         <Text>{title}</Text>
         <Text variant="small">{formatDate(localDate(startAt, localTz))}</Text>
+        {cramped && figure}
         {clashes && (
           <Text variant="small" tone="danger" role="alert">
             Priced in {currency}. An invoice has one currency.
           </Text>
         )}
       </View>
-      <Text figures>{price ? formatAmount(price, currency) : 'No price yet'}</Text>
+      {!cramped && figure}
     </Touchable>
   )
 }

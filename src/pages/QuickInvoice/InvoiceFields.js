@@ -8,6 +8,7 @@ import { FieldRow, TwoColumns } from '../../components/form/layout'
 import { SearchField } from '../../components/form/SearchField'
 import { useFormField } from '../../components/form/useFormField'
 import { searchAirports } from '../../stores/airports'
+import { useBillables } from '../../stores/invoices'
 import { useAccount } from '../../stores/session'
 import { useItinerary } from '../../stores/trips'
 import { flightDatesFrom, tripSearch } from '../../utils/invoiceForm.js'
@@ -16,14 +17,22 @@ import { OtherLines } from './OtherLines'
 
 /** @import { Person, Trip } from '../../utils/types.js' */
 
-/** Fills an empty currency with the one that the trip was last priced in. @param {string | undefined} tripId */
-function useTripCurrency(tripId) {
+/** @param {{ price: string | null, currency: string }[] | undefined} segments */
+const lastCurrency = (segments) => segments?.findLast(({ price }) => price)?.currency
+
+/** Fills an empty currency with the one that the trip was last priced in. @param {{ tripId: string }} props */
+function TripCurrency({ tripId }) {
   const form = useForm()
-  const currency = useItinerary(tripId).data?.segments.findLast(({ price }) => price)?.currency
+  const billables = useBillables(tripId).data
+  const unbilled = lastCurrency(billables)
+  // The whole trip is fetched only when nothing that is waiting has a price.
+  const whole = useItinerary(billables && !unbilled ? tripId : undefined).data
+  const currency = unbilled ?? lastCurrency(whole?.segments)
   useEffect(() => {
     const { values, active } = form.getState()
     if (currency && !values?.currency && active !== 'currency') form.change('currency', currency)
   }, [form, currency])
+  return null
 }
 
 /** @param {{ trips: Trip[], clients: Person[], today: string }} props */
@@ -33,7 +42,6 @@ export function InvoiceFields({ trips, clients, today }) {
   const field = useFormField('tripId')
   const search = useMemo(() => tripSearch(trips, clients, today), [trips, clients, today])
   const trip = trips.find(({ id }) => id === field.value)
-  useTripCurrency(trip?.id)
 
   return (
     <TwoColumns
@@ -58,6 +66,7 @@ export function InvoiceFields({ trips, clients, today }) {
                 }
               />
               <CurrencyField name="currency" />
+              {trip && <TripCurrency tripId={trip.id} />}
             </FieldRow>
           </Card>
           {trip && trip.status !== 'draft' && <Bookings key={trip.id} tripId={trip.id} />}

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button'
 import { Card, Divider } from '../../components/Card'
 import { AmountField } from '../../components/form/AmountField'
 import { CommissionField } from '../../components/form/CommissionField'
+import { FieldRow } from '../../components/form/layout'
 import { TextField } from '../../components/form/TextField'
 import { useFormParts } from '../../components/form/useFormField'
 import { Notice } from '../../components/Notice'
@@ -25,16 +26,10 @@ function LineFields({ lineKey, number, hideCommissions }) {
   return (
     <View role="group" aria-label={`Line ${number}`} style={{ gap: space.md }}>
       <TextField name={`${name}.description`} label="Description" placeholder="Planning fee" />
-      <View style={{ flexDirection: 'row', gap: space.sm }}>
-        <View style={{ flex: 1 }}>
-          <AmountField name={`${name}.amount`} label="Amount" />
-        </View>
-        {!hideCommissions && (
-          <View style={{ flex: 1 }}>
-            <CommissionField name={`${name}.commission`} />
-          </View>
-        )}
-      </View>
+      <FieldRow>
+        <AmountField name={`${name}.amount`} label="Amount" />
+        <CommissionField name={`${name}.commission`} hidden={hideCommissions} />
+      </FieldRow>
       <Button kind="quiet" label={`Remove line ${number}`} onPress={remove} />
       <Divider />
     </View>

@@ -1,9 +1,7 @@
-import { View } from 'react-native'
 import { useValues } from '../../components/form/useFormField'
-import { Text } from '../../components/Text'
-import { space } from '../../components/theme'
 import { formatAmount } from '../../utils/money.js'
 import { count } from '../../utils/words.js'
+import { AmountRow } from '../AmountRow'
 
 /** @typedef {import('../../utils/invoiceForm.js').InvoiceValues} InvoiceValues */
 
@@ -13,13 +11,10 @@ export function RunningTotal({ read }) {
   const { total, summed } = read(values)
   if (!total || !summed) return null
   return (
-    <View
-      style={{ flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md }}
-    >
-      <Text variant="small">Total of {count(summed, 'line')}</Text>
-      <Text variant="heading" figures>
-        {formatAmount(total, values.currency)}
-      </Text>
-    </View>
+    <AmountRow
+      large
+      label={`Total of ${count(summed, 'line')}`}
+      figure={formatAmount(total, values.currency)}
+    />
   )
 }

@@ -13,7 +13,7 @@ const STATES = [
 /** @param {string} title */
 const shorten = (title) => ([...title].length > 36 ? `${[...title].slice(0, 35).join('')}…` : title)
 
-export const StateField = () => <ChoiceField name="state" label="Save as" choices={STATES} />
+export const StateField = () => <ChoiceField name="state" label="Save as" labelHidden choices={STATES} />
 
 /** Which draft the segment goes into. @param {{ values: SegmentValues, context: SegmentContext }} props */
 export function DraftCard({ values: { draftId, newDraftId }, context }) {
@@ -26,7 +26,14 @@ export function DraftCard({ values: { draftId, newDraftId }, context }) {
   return (
     <Card title="Draft proposal">
       {(drafts.length > 0 || !isNew) && <ChoiceField name="draftId" label="Add to" choices={choices} />}
-      {isNew && <TextField name="draftTitle" label="Name the proposal" placeholder="As this segment" />}
+      {isNew && (
+        <TextField
+          name="draftTitle"
+          label="Name the proposal"
+          placeholder="Optional"
+          hint="Left empty, it takes this segment’s title."
+        />
+      )}
       <Text variant="small">Your client sees nothing until you send it.</Text>
     </Card>
   )

@@ -1,7 +1,7 @@
 import { newId } from '../../api/ids'
 import { Card } from '../../components/Card'
 import { FlightRowEditor } from '../../components/FlightRowEditor'
-import { AmountField } from '../../components/form/AmountField'
+import { AmountField, CurrencyField } from '../../components/form/AmountField'
 import { ChoiceField } from '../../components/form/ChoiceField'
 import { CommissionField } from '../../components/form/CommissionField'
 import { FieldRow, TwoColumns } from '../../components/form/layout'
@@ -69,14 +69,16 @@ export function SegmentFields({ context, saved }) {
           />
         </FieldRow>
         {type !== 'flight' && (
-          <AmountField
-            name="price"
-            label="Price"
-            hint={isStay(values) ? 'For the whole stay' : undefined}
-            choosesCurrency
-          />
+          <FieldRow>
+            <AmountField
+              name="price"
+              label="Price"
+              hint={isStay(values) ? 'For the whole stay' : undefined}
+            />
+            <CurrencyField name="currency" />
+            <CommissionField name="commission" hidden={context.hideCommissions} />
+          </FieldRow>
         )}
-        {type !== 'flight' && <CommissionField name="commission" hidden={context.hideCommissions} />}
         {type === 'flight' && !!saved?.address && <TextField name="address" label="Address" />}
         <TextField name="notes" label="Notes" hint="Your client sees these." multiline />
       </Card>
@@ -86,8 +88,14 @@ export function SegmentFields({ context, saved }) {
 
   return (
     <>
-      {!saved && <ChoiceField name="type" label="Type" choices={TYPES} />}
-      {saved?.state !== 'booked' && <StateField />}
+      {!saved && (
+        <TwoColumns
+          centred
+          left={<ChoiceField name="type" label="Type" choices={TYPES} />}
+          right={<StateField />}
+        />
+      )}
+      {saved?.state === 'proposed' && <StateField />}
       {values.state === 'proposed' && <DraftCard values={values} context={context} />}
       <TwoColumns left={what} right={booking} />
     </>

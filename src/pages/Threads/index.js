@@ -17,6 +17,7 @@ import { useNow } from '../../stores/clock'
 import { useOnline } from '../../stores/connection'
 import { listThreads, searchThreads } from '../../utils/chatLines.js'
 import { Conversation } from '../Conversation'
+import { useParam } from '../useParam'
 import { ThreadRow } from './ThreadRow'
 
 /** Every client is listed, so any can be written to. At a desk the conversation opens alongside.
@@ -28,7 +29,7 @@ export default function Threads({ navigation }) {
   const wide = useWide()
   const online = useOnline()
   const now = useNow()
-  const [openId, setOpenId] = useState('')
+  const [openId, setOpenId] = useParam('open')
   const [typed, setTyped] = useState('')
   const query = useDeferredValue(typed)
   const listings = useMemo(

@@ -7,7 +7,20 @@ import { useCancelTrip, useItinerary, useSaveTrip } from '../../stores/trips'
 import { refuse } from '../../utils/formReader.js'
 import { localDate } from '../../utils/time.js'
 import { blankTrip, readTripForm, tripValues } from '../../utils/tripForm.js'
+import { count } from '../../utils/words.js'
 import { TripFields } from './TripFields'
+
+/** @param {import('../../utils/types.js').Itinerary} trip */
+const cancellingMeans = ({ status, openProposals = [] }) =>
+  [
+    status === 'draft'
+      ? 'Your client has not seen this trip.'
+      : 'Your client is told, and any invoice stays until you void it.',
+    openProposals.length > 0 && `Its ${count(openProposals.length, 'open proposal')} will be withdrawn.`,
+    'This cannot be undone, and no supplier is contacted.',
+  ]
+    .filter(Boolean)
+    .join(' ')
 
 /** @param {import('../routes').PageProps<'TripEditor'>} props */
 export default function TripEditor({ route, navigation }) {
@@ -36,8 +49,9 @@ export default function TripEditor({ route, navigation }) {
     <Editor
       key={tripId ?? clientId}
       screen={{
+        eyebrow: trip?.title,
         title: trip ? 'Edit trip' : 'New trip',
-        subtitle: isDraft ? 'Only you see it until its first booking.' : undefined,
+        subtitle: isDraft ? 'Only you see it until you add a booking or send a proposal.' : undefined,
         width: 'wide',
         onBack: navigation.goBack,
       }}
@@ -50,7 +64,7 @@ export default function TripEditor({ route, navigation }) {
       cancellation={
         trip && {
           noun: 'trip',
-          message: `${isDraft ? 'Your client has not seen this trip.' : 'Your client is told.'} This cannot be undone, and no supplier is contacted.`,
+          message: cancellingMeans(trip),
           run: ({ version }) => cancelTrip.mutateAsync({ tripId: trip.id, version: version ?? trip.version }),
         }
       }

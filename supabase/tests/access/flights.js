@@ -22,6 +22,8 @@ export const functions = {
   start_flight_poll: serverOnly(() => ({})),
   claim_flights: serverOnly(() => ({ calls_per_second: 1 })),
   record_flight: serverOnly(() => ({ poll: {}, results: [] })),
+  retry_flight: serverOnly(() => ({ poll: {} })),
+  pause_job: serverOnly(() => ({ job: 'nothing' })),
   claim_addresses: serverOnly(() => ({})),
   record_address: serverOnly(() => ({ segment_id: randomUUID(), address: 'Ginza', lat: 1, lng: 1 })),
 }

@@ -7,11 +7,12 @@ import { Dialog } from '../../../components/Dialog'
 import { LinkRow } from '../../../components/LinkRow'
 import { Notice } from '../../../components/Notice'
 import { Text } from '../../../components/Text'
+import { useOnline } from '../../../stores/connection'
 import { useRecordTransfer, useRequestPayment, useStartPayment } from '../../../stores/payments'
 import { messageOf } from '../../../utils/errors.js'
 import { balanceOf, isDue } from '../../../utils/invoices.js'
 import { amountToText } from '../../../utils/money.js'
-import { describeFailure } from '../../../utils/payments.js'
+import { describeFailure, suggestedAmount } from '../../../utils/payments.js'
 import { OnlineButton } from '../../OnlineButton'
 import { AmountInput, useTypedAmount } from './AmountInput'
 
@@ -36,6 +37,7 @@ const WAYS = /** @type {const} */ ([
 
 /** @param {import('./index').WaysProps} props */
 export function AdvisorWays({ invoice, payments, children }) {
+  const online = useOnline()
   const request = useRequestPayment()
   const senders = { checkout: useStartPayment(payments), transfer: useRecordTransfer(payments) }
   const typed = useTypedAmount(invoice)
@@ -50,11 +52,15 @@ export function AdvisorWays({ invoice, payments, children }) {
   function open(chosen) {
     senders[chosen.name].reset()
     setWay(chosen)
-    typed.type(amountToText(balance, invoice.currency))
+    const amount =
+      chosen.name === 'checkout' ? suggestedAmount(undefined, balance, invoice.currency) : balance
+    typed.type(amountToText(amount, invoice.currency))
   }
 
-  const send = () =>
-    typed.amount ? sender.send({ invoiceId: invoice.id, amount: typed.amount, balance }) : typed.showProblem()
+  function send() {
+    if (!typed.amount) typed.showProblem()
+    else if (online && !sender.busy) sender.send({ invoiceId: invoice.id, amount: typed.amount, balance })
+  }
 
   return children({
     ways: (
@@ -74,7 +80,7 @@ export function AdvisorWays({ invoice, payments, children }) {
         {typed.text !== undefined && !sender.outcome && (
           <Dialog title={way.title} onClose={typed.clear}>
             <Text tone="muted">{way.message}</Text>
-            <AmountInput typed={typed} />
+            <AmountInput typed={typed} onSubmit={send} />
             {!!sender.error && <Notice>{messageOf(sender.error)}</Notice>}
             <OnlineButton label={way.action} busy={sender.busy} onPress={send} />
             <Button kind="quiet" label="Cancel" onPress={typed.clear} />

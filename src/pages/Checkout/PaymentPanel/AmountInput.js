@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { SELECT_ON_FOCUS } from '../../../components/form/focus'
 import { LITERAL } from '../../../components/form/TextField'
 import { Input } from '../../../components/Input'
 import { messageOf } from '../../../utils/errors.js'
@@ -35,16 +36,18 @@ export function useTypedAmount(invoice) {
   }
 }
 
-/** @param {{ typed: ReturnType<typeof useTypedAmount> }} props */
-export function AmountInput({ typed: { label, text, hint, error, type } }) {
+/** @param {{ typed: ReturnType<typeof useTypedAmount>, onSubmit?: () => void }} props */
+export function AmountInput({ typed: { label, text, hint, error, type }, onSubmit }) {
   return (
     <Input
       {...LITERAL}
+      {...SELECT_ON_FOCUS}
       {...{ label, hint, error }}
       autoFocus
       inputMode="decimal"
       value={text}
       onChangeText={type}
+      onSubmitEditing={onSubmit}
     />
   )
 }

@@ -8,8 +8,14 @@ import { useNow } from '../../../stores/clock'
 import { usePaymentMethods, useStartPayment } from '../../../stores/payments'
 import { messageOf } from '../../../utils/errors.js'
 import { balanceOf, isDue } from '../../../utils/invoices.js'
-import { formatAmount } from '../../../utils/money.js'
-import { ceilingBelow, describeFailure, hasExpired, needsCheckout } from '../../../utils/payments.js'
+import { amountToText, formatAmount } from '../../../utils/money.js'
+import {
+  canPay,
+  ceilingBelow,
+  describeFailure,
+  needsCheckout,
+  suggestedAmount,
+} from '../../../utils/payments.js'
 import { OnlineButton } from '../../OnlineButton'
 import { AmountInput, useTypedAmount } from './AmountInput'
 import { MethodChoice } from './MethodChoice'
@@ -25,14 +31,15 @@ export function ClientWays({ invoice, payments, children }) {
   if (!isDue(invoice)) return children({ ways: null, footer: null })
 
   const last = payments.at(-1)
-  const methods = saved.data?.methods.filter((method) => !hasExpired(method, now)) ?? []
+  const methods = saved.data?.methods.filter((method) => canPay(method, invoice.currency, now)) ?? []
   const offersCheckout = needsCheckout(last) && choice?.after !== last?.id
   const method = offersCheckout ? undefined : choice ? methods.find(({ id }) => id === choice.id) : methods[0]
 
   const balance = balanceOf(invoice)
   const ceiling = ceilingBelow(method?.kind ?? 'card', balance, invoice.currency)
   const isPart = part.text !== undefined
-  const amount = isPart ? part.amount : (method && ceiling) || balance
+  const suggested = suggestedAmount(method, balance, invoice.currency)
+  const amount = isPart ? part.amount : suggested
   /** @param {string} figure */
   const written = (figure) => formatAmount(figure, invoice.currency)
 
@@ -60,8 +67,11 @@ export function ClientWays({ invoice, payments, children }) {
         )}
         {!!ceiling && (
           <Notice tone="muted">
-            {method?.kind === 'mandate' ? 'A direct debit' : 'A card'} takes up to {written(ceiling)} at a
-            time, so {method ? 'the rest follows in another payment.' : 'to use one, pay part of it first.'}
+            {method?.kind === 'mandate' ? 'A direct debit' : 'A card'} takes{' '}
+            {invoice.currency === 'EUR' ? 'up to' : 'about'} {written(ceiling)} at a time, so{' '}
+            {suggested === ceiling
+              ? 'the rest follows in another payment.'
+              : 'to use one, pay part of it first.'}
           </Notice>
         )}
         {/* It stands between a part payment and the next, so that a stray tap cannot pay the rest. */}
@@ -88,7 +98,11 @@ export function ClientWays({ invoice, payments, children }) {
           label={
             isPart ? 'Cancel part payment' : amount === balance ? 'Pay part of it' : 'Pay another amount'
           }
-          onPress={() => (isPart ? part.clear() : part.type(''))}
+          onPress={() =>
+            isPart
+              ? part.clear()
+              : part.type(ceiling && suggested !== ceiling ? amountToText(ceiling, invoice.currency) : '')
+          }
         />
       </>
     ),

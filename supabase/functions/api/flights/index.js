@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios'
 import { Hono } from 'hono'
 import { asServer } from '../database.js'
 import { logFailure, Refusal } from '../http.js'
@@ -47,6 +48,7 @@ async function pollFlight(provider, rpc, { rows, wait_ms, ...poll }) {
     return true
   } catch (cause) {
     logFailure(new Error(`Polling ${poll.carrier} ${poll.number} on ${poll.date} failed.`, { cause }))
+    if (isAxiosError(cause) && cause.status === 429) await rpc('retry_flight', { poll }).catch(logFailure)
     return false
   }
 }
@@ -57,9 +59,18 @@ export function routes(env) {
   /** @type {Provider | undefined} */
   let kept
 
+  async function readSettings() {
+    try {
+      const provider = (kept ??= chooseProvider(env))
+      return { provider, pace: { calls_per_second: callsPerSecond(env, provider) } }
+    } catch (fault) {
+      await rpc('pause_job', { job: 'flights' })
+      throw fault
+    }
+  }
+
   return new Hono().post('/jobs/flights', async (c) => {
-    const provider = (kept ??= chooseProvider(env))
-    const pace = { calls_per_second: callsPerSecond(env, provider) }
+    const { provider, pace } = await readSettings()
     await provider.prepare?.().catch((cause) => {
       throw new Refusal(502, 'The flight status provider did not accept our key, or did not answer.', {
         cause,

@@ -14,7 +14,10 @@ export function routes(env) {
   const rpc = asServer(env)
 
   return new Hono().post('/jobs/geocoding', async (c) => {
-    if (!env.LOCATION_API_KEY) throw new Refusal(503, 'Geocoding is off: LOCATION_API_KEY is not set.')
+    if (!env.LOCATION_API_KEY) {
+      await rpc('pause_job', { job: 'geocoding' })
+      throw new Refusal(503, 'Geocoding is off: LOCATION_API_KEY is not set.')
+    }
     /** A hotel's address is often its cars' and tours' too. @type {Map<string, ReturnType<typeof findPlace>>} */
     const searches = new Map()
 

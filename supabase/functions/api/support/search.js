@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch'
 import { PASSAGES } from './passages.js'
-import { createSpeller, termOf, wordsOf } from './terms.js'
+import { createSpeller, isOrdinary, spell, termOf, termsOf } from './terms.js'
 
 /**
  * @typedef {'client' | 'advisor'} Role
@@ -15,39 +15,49 @@ import { createSpeller, termOf, wordsOf } from './terms.js'
  * @typedef {{ passage: Passage, score: number }} Match
  */
 
-const FIELDS = /** @type {const} */ (['title', 'heading', 'asked', 'markdown'])
-const BOOST = { title: 1.5, heading: 2, asked: 2 }
+const BOOST = { title: 1.5, heading: 2, asked: 2, prose: 1, steps: 0.3 }
 /** How much an audience's articles count for a role. One that is not listed is never searched.
  * @type {Record<Role, Record<string, number>>} */
-const READS = { client: { everyone: 1, clients: 1 }, advisor: { everyone: 0.9, advisors: 1, clients: 0.6 } }
-/** The share of a question's information that a passage must hold to answer it. */
-const LEAST_COVERAGE = 0.5
-/** A word that is elsewhere in the passage's article, or elsewhere in the help, is partly covered. */
-const CREDIT = { passage: 1, article: 0.6, help: 0.25 }
-/** An unknown name, such as a person's or a city's, says less against a question than another unknown word. */
-const NAME_WEIGHT = 0.3
+const READS = { client: { everyone: 1, clients: 1 }, advisor: { everyone: 0.7, advisors: 1, clients: 0.5 } }
+/** The share of a question's information that a passage must hold to answer it: more, if it rests on one word. */
+const LEAST_COVERAGE = { severalWords: 0.5, oneWord: 0.62 }
+/** How far a word is covered, by where it is found. */
+const CREDIT = { subject: 1, passage: 0.8, article: 0.6, help: 0.25 }
+/** An ordinary word says little about a question, and an unknown name less than another unknown word. */
+const WEIGHT = { ordinary: 0.25, names: 0.5 }
 /** A word that only a few passages use may be there by chance, so it weighs no more than if this many did. */
 const FEWEST_HOLDERS = 3
 const MOST_PASSAGES = 5
+const STEP = /^\d+\. .*/gm
 
 /** @param {Role} role */
 function buildLibrary(role) {
   const passages = PASSAGES.filter(({ audience }) => audience in READS[role])
-  const index = new MiniSearch({ fields: [...FIELDS], tokenize: wordsOf, processTerm: termOf })
-  index.addAll(passages.map((passage, id) => ({ ...passage, id })))
-
-  const words = passages.map((passage) => FIELDS.flatMap((field) => wordsOf(passage[field])))
+  const index = new MiniSearch({ fields: Object.keys(BOOST), tokenize: termsOf, processTerm: (term) => term })
   /** @type {Map<string, Passage[]>} */
   const holders = new Map()
-  passages.forEach((passage, id) => {
-    for (const term of new Set(words[id].map(termOf)))
+  const words = passages.flatMap((passage, id) => {
+    const { title, heading, asked, markdown } = passage
+    // Steps name the pages on the way, which are not what the passage is about.
+    index.add({
+      id,
+      title,
+      heading,
+      asked,
+      prose: markdown.replace(STEP, ''),
+      steps: markdown.match(STEP)?.join(),
+    })
+    const texts = [title, heading, asked, markdown]
+    for (const term of new Set(texts.flatMap(termsOf)))
       holders.set(term, [...(holders.get(term) ?? []), passage])
+    return texts.flatMap(spell)
   })
-  return { passages, index, holders, correct: createSpeller(words.flat()) }
+  return { passages, index, holders, correct: createSpeller(words) }
 }
 
 /** @typedef {ReturnType<typeof buildLibrary>} Library */
 /** @typedef {{ term: string, weight: number, holders: Passage[] }} Term */
+/** @typedef {import('minisearch').MatchInfo} Found The fields in which each term was found. */
 
 /** Built on first use. @type {Partial<Record<Role, Library>>} */
 const libraries = {}
@@ -55,38 +65,41 @@ const libraries = {}
 /** A question's terms, each weighed by its rarity, so that one which the help never uses weighs most.
  * @param {string} question @param {Library} library @returns {Term[]} */
 function readTerms(question, { passages, holders, correct }) {
-  const names = wordsOf(question.match(/(?<=\p{Ll},? )\p{Lu}\p{L}+/gu)?.join(' ') ?? '')
-  const words = wordsOf(question).flatMap((word) =>
-    holders.has(termOf(word)) ? [word] : wordsOf(correct(word) ?? word),
-  )
-  return [...new Map(words.map((word) => [termOf(word), word]))].map(([term, word]) => {
+  /** @param {string} term */
+  const isUnknown = (term) => !holders.has(term) && !isOrdinary(term)
+  const capitalised = question.match(/(?<=\p{Ll},? )\p{Lu}\p{Ll}+/gu) ?? []
+  const names = termsOf(capitalised.join(' ')).filter(isUnknown)
+  const words = spell(question).map((word) => (isUnknown(termOf(word)) && correct(word)) || word)
+  const terms = termsOf(words.join(' '))
+  return [...new Set(terms)].map((term) => {
     const found = holders.get(term) ?? []
     const rarity = Math.log(
-      1 + passages.length / (found.length ? Math.max(found.length, FEWEST_HOLDERS) + 1 : 1),
+      1 + passages.length / (isUnknown(term) ? 1 : Math.max(found.length, FEWEST_HOLDERS) + 1),
     )
-    return {
-      term,
-      holders: found,
-      weight: rarity * (!found.length && names.includes(word) ? NAME_WEIGHT : 1),
-    }
+    const share = names.includes(term) ? WEIGHT.names / names.length : isOrdinary(term) ? WEIGHT.ordinary : 1
+    return { term, holders: found, weight: rarity * share }
   })
 }
 
-/** @param {Term[]} terms @param {Passage} passage */
-function coverage(terms, passage) {
-  let [covered, total] = [0, 0]
-  for (const { weight, holders } of terms) {
-    total += weight
-    if (holders.includes(passage)) covered += weight * CREDIT.passage
-    else if (holders.some(({ slug }) => slug === passage.slug)) covered += weight * CREDIT.article
-    else if (holders.length) covered += weight * CREDIT.help
-  }
-  return covered / total
+/** @param {Term} term @param {Passage} passage @param {Found} found */
+function creditFor({ term, holders }, passage, found) {
+  if (Object.hasOwn(found, term))
+    return found[term].some((field) => field !== 'prose' && field !== 'steps')
+      ? CREDIT.subject
+      : CREDIT.passage
+  if (holders.some(({ slug }) => slug === passage.slug)) return CREDIT.article
+  return holders.length ? CREDIT.help : 0
+}
+
+/** @param {Term[]} terms @param {Passage} passage @param {Found} found */
+function coverage(terms, passage, found) {
+  const total = terms.reduce((sum, { weight }) => sum + weight, 0)
+  return terms.reduce((sum, term) => sum + term.weight * creditFor(term, passage, found), 0) / total
 }
 
 /** From 1 to 2, as a question asks for more of what a heading names. @param {Term[]} terms @param {Passage} passage */
 function headingFit(terms, { heading }) {
-  const named = wordsOf(heading).map(termOf)
+  const named = termsOf(heading)
   return 1 + terms.filter(({ term }) => named.includes(term)).length / Math.max(named.length, 2)
 }
 
@@ -97,16 +110,18 @@ export function findPassages(question, role) {
   const terms = readTerms(question, library)
   const results = library.index.search(terms.map(({ term }) => term).join(' '), {
     boost: BOOST,
+    boostTerm: (term) => (isOrdinary(term) ? 0.5 : 1),
     tokenize: (text) => text.split(' '),
-    processTerm: (term) => term,
   })
-  const matches = results.map(({ id, score, queryTerms }) => {
+  const matches = results.map(({ id, score, queryTerms, match }) => {
     const passage = library.passages[id]
-    const covered = coverage(terms, passage)
+    const covered = coverage(terms, passage, match)
     // MiniSearch multiplies by the number of terms found. Coverage does that job, and knows their weight.
     const relevance = (score / queryTerms.length) * covered ** 3 * headingFit(terms, passage)
-    return { passage, covered, score: relevance * READS[role][passage.audience] }
+    const isSingle = queryTerms.filter((term) => !isOrdinary(term)).length < 2
+    const answers = covered >= LEAST_COVERAGE[isSingle ? 'oneWord' : 'severalWords']
+    return { passage, answers, score: relevance * READS[role][passage.audience] }
   })
   const best = matches.sort((a, b) => b.score - a.score).slice(0, MOST_PASSAGES)
-  return best[0]?.covered >= LEAST_COVERAGE ? best : []
+  return best[0]?.answers ? best : []
 }

@@ -20,6 +20,23 @@ export const FILLER = new Set(
   happen happened happens honestly idea later moment quickly right urgent urgently whole suddenly`),
 )
 
+/** Words too general to make a subject. They count for a little, whether the help uses them or not. */
+export const ORDINARY =
+  words(`above across act ahead allow alone another answer appreciate area arrange arrive ask assume
+  available awful bad beforehand begin behind believe below between big bother bottom bought box bring broke broken
+  button care case certain chance choose clear click close colleague company complete confused continue couple course
+  daughter day deal decide different difficult early easy end enough entire expect explain extra fact fair family
+  far father feel felt figure fine finish first follow four five friday friend front full further girl glad great
+  guess guy hand handle hard hear heard help hold home hope hour huge husband important include inside install issue
+  job kid knew lady large leave left less letter life line list long lose lost love low main man manage matter mean meant
+  mention middle mind minute miss monday month most mother move mr mrs ms near next nice night normal note notice
+  odd office old oops open option order page past people perhaps person pick place plus point prefer press pretty
+  previous probably problem process properly question ready real realise realize reason recent rest run saturday screen
+  second section seven set several short side simple single sit six small somehow son sort spot spring start stay step
+  stop straight strange stuff summer autumn winter sunday system tab talk tap ten third thought three thursday
+  tiny together told top touch trouble true tuesday turn type understand unless usual wait wednesday week weekend weird
+  wife within without woman word work worry worried write wrote written year app see time`)
+
 /** Phrases whose meaning is not in their words. They are read in questions and articles alike.
  * @type {[RegExp, string][]} */
 export const PHRASES = [
@@ -40,7 +57,7 @@ export const PHRASES = [
   [/\bmoney back\b/g, 'refund'],
   [/\bcharged? back\b/g, 'chargeback'],
   [/\b(turn|turned|turning|turns) (it |this )?down\b|\b(say|said|says) no\b/g, 'decline'],
-  [/\b(say|said|says) yes\b/g, 'approve'],
+  [/\b(say|said|says) yes\b|\bgo ahead\b/g, 'approve'],
   [/\b(take|pull|taking) (it |that )?back\b/g, 'undo withdraw'],
   [/\b(get|getting) (in touch|hold of)\b/g, 'contact'],
   [/\b(get|getting) rid of\b/g, 'remove'],
@@ -50,6 +67,13 @@ export const PHRASES = [
   [/\b(credit|debit) cards?\b/g, 'card'],
   [/\btravel (agent|advisor|adviser|planner|consultant)\b/g, 'advisor'],
   [/\b(hasnt|havent|not|never|didnt) (yet |been )?(paid|pay)\b/g, 'unpaid'],
+  [/\b(push|pushed|bring|brought|move|moved)( \w+){0,3} (back|forward)\b/g, 'change$2'],
+  [/\b(cant|cannot|unable to|wont let me) (get )?(back )?(in|into)\b/g, 'cannot signin'],
+  [/\b(create|open|make|new) (an |my )?account\b/g, 'register'],
+  [/\b(didnt|not) mean to\b|\baccidentally\b/g, 'mistake'],
+  [/\blast updated\b/g, 'lastupdated'],
+  [/\balready booked\b/g, 'alreadybooked booked'],
+  [/\bin one go\b/g, 'limit'],
   [/\bmy cut\b/g, 'commission'],
   [/\bset(ting)? up\b/g, 'add'],
 ]
@@ -64,7 +88,7 @@ export const SAME_WORDS = `
   call ring dial
   cancel cancellation cancelled scrap
   card amex mastercard
-  change edit update amend modify alter correct fix adjust reschedule
+  change swap edit update amend modify alter correct fix adjust reschedule
   client customer traveller traveler guest
   commission margin markup earnings earn profit
   confirmation reference ref pnr locator
@@ -85,6 +109,7 @@ export const SAME_WORDS = `
   invoice bill
   message chat msg conversation
   mistake accident
+  missing vanish disappear
   part partial partly instalment installment deposit half split
   password passcode pwd
   pay paid payment settle
@@ -95,9 +120,10 @@ export const SAME_WORDS = `
   refund reimburse
   remove delete erase
   save store
-  see view find show shown display seen saw visible appear check
+  see view find show shown display seen saw visible appear
   send sent
-  trip holiday vacation journey itinerary
+  stuck freeze froze frozen hang crash
+  trip honeymoon getaway holiday vacation journey itinerary
   twice double
   undo reverse revert
   watch wrist smartwatch iwatch

@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
+import { setTimeout as pause } from 'node:timers/promises'
 import { codeOf, StartError } from './errors.js'
 import { HOST, isLoopback } from './loopback.js'
 
@@ -12,6 +13,8 @@ import { HOST, isLoopback } from './loopback.js'
 
 /** How the Android emulator names its host's loopback. */
 const ANDROID_HOST = '10.0.2.2'
+
+const LONGEST_DRAIN_MS = 3000
 
 /** @param {string} address */
 const isThisComputer = (address) =>
@@ -59,11 +62,26 @@ export async function listen(port) {
     upgrade: (_, socket) => socket.destroy(),
   }
 
+  /** Calls of the server function that have not been answered. @type {Set<Promise<unknown>>} */
+  const calls = new Set()
+  let draining = false
+
+  /** @type {Handlers['request']} */
+  function answer(request, response) {
+    if (request.url?.startsWith('/functions/')) {
+      if (draining) return void response.writeHead(503).end('Stopping...')
+      /** @type {Promise<unknown>} */
+      const call = new Promise((done) => response.on('close', done)).then(() => calls.delete(call))
+      calls.add(call)
+    }
+    handlers.request(request, response)
+  }
+
   // An idle connection is never timed out: a long query blocks this process, and a caller would be reset.
   const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
     if (!isLocal(request)) response.writeHead(403).end('The local stack answers this computer only.')
     else if (!request.url?.match(/^\/(?![/\\])/)) response.writeHead(400).end()
-    else if (!allowOtherPorts(request, response)) handlers.request(request, response)
+    else if (!allowOtherPorts(request, response)) answer(request, response)
   })
   server.on('upgrade', (request, socket, head) => {
     socket.on('error', () => socket.destroy())
@@ -87,6 +105,11 @@ export async function listen(port) {
     /** @param {Handlers} next */
     handle(next) {
       handlers = next
+    },
+    /** A running job calls the database and the simulators here, so it gets a moment to finish. */
+    async drain() {
+      draining = true
+      await Promise.race([Promise.all(calls), pause(LONGEST_DRAIN_MS, null, { ref: false })])
     },
     close() {
       server.close()

@@ -145,6 +145,7 @@ async function assemble(options, onStop, stop) {
   folder?.writeEnv(stack.env)
   // Closed first as well as last, so that no request arrives at a closing database.
   onStop(server.close)
+  onStop(server.drain)
   return stack
 }
 

@@ -74,6 +74,7 @@ test('connections that the server drops are replaced', { skip: !process.env.TEST
   const many = (work) => Promise.allSettled(Array.from({ length: 30 }, () => db.transaction(work)))
   const dropped = await many((sql) => sql('select pg_terminate_backend(pg_backend_pid())'))
   assert.ok(dropped.every(({ status }) => status === 'rejected'))
+  for (const { reason } of dropped) assert.match(reason.message, /connection/i)
   const later = await many((sql) => sql('select 1'))
   assert.ok(later.every(({ status }) => status === 'fulfilled'))
 })

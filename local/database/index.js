@@ -12,6 +12,9 @@ import { messageOf } from '../errors.js'
  * @typedef {Awaited<ReturnType<typeof openDatabase>>} Database
  */
 
+const ACT_AS = `select set_config('role', $1, true), set_config('request.jwt.claims', $2, true),
+  set_config('transaction_read_only', $3, true)`
+
 /**
  * @param {import('kysely').QueryExecutorProvider} session
  * @returns {Sql}
@@ -49,14 +52,12 @@ export async function openDatabase({ dataDir, databaseUrl }) {
 
     /**
      * Runs in a transaction with the caller's role and claims, as PostgREST and Realtime do.
-     * @type {<T>(claims: import('../supabase/callers.js').Claims, work: (sql: Sql) => Promise<T>) => Promise<T>}
+     * @type {<T>(claims: import('../supabase/callers.js').Claims, work: (sql: Sql) => Promise<T>,
+     *   mode?: { readOnly?: boolean }) => Promise<T>}
      */
-    asCaller: (claims, work) =>
+    asCaller: (claims, work, { readOnly = false } = {}) =>
       transaction(async (sql) => {
-        await sql(`select set_config('role', $1, true), set_config('request.jwt.claims', $2, true)`, [
-          claims.role,
-          JSON.stringify(claims),
-        ])
+        await sql(ACT_AS, [claims.role, JSON.stringify(claims), readOnly ? 'on' : 'off'])
         return work(sql)
       }),
 

@@ -1,4 +1,11 @@
-import { Kysely, PostgresAdapter, PostgresDriver, PostgresIntrospector, PostgresQueryCompiler } from 'kysely'
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresAdapter,
+  PostgresDriver,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+} from 'kysely'
 
 /**
  * @typedef {object} Session
@@ -40,6 +47,12 @@ class PoolDriver extends PostgresDriver {
   async init() {}
 
   async destroy() {}
+
+  // On a lost session, Kysely's own would call a method that only its `pg` connection has.
+  /** @param {import('kysely').DatabaseConnection} connection */
+  async rollbackTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('rollback'))
+  }
 
   /** @returns {Promise<Loan>} */
   async acquireConnection() {

@@ -78,7 +78,9 @@ export async function openServer(url) {
       async query(text, params) {
         // postgres.js would reconnect, and run the rest of a transaction outside it.
         if (isLost()) throw new Error('The connection to the database was lost.')
-        const results = await client.unsafe(text, /** @type {never[]} */ (params))
+        // Preparing saves a round trip. Only these few texts come again and again, with one shape of result.
+        const prepare = params.length > 0 && /^select (set_config|public\.)/.test(text)
+        const results = await client.unsafe(text, /** @type {never[]} */ (params), { prepare })
         const last = Array.isArray(results[0]) ? /** @type {typeof results} */ (results.at(-1)) : results
         return { rows: [...last], count: last.count ?? 0 }
       },

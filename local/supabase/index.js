@@ -5,12 +5,10 @@ import { ANON_KEY, createIdentify, Unauthorized } from './callers.js'
 import { startChangeFeed } from './changes.js'
 import { createLite } from './lite.js'
 import { createRealtime } from './realtime.js'
-import { createJsonRpc } from './rpc.js'
+import { COMPRESS_FROM_BYTES, createJsonRpc } from './rpc.js'
 import { signedUrlRoutes } from './signedUrls.js'
 
 /** @typedef {{ Variables: { claims: import('./callers.js').Claims } }} GatewayEnv */
-
-const COMPRESS_FROM_BYTES = 8192
 
 const newSecret = () => randomBytes(32).toString('base64url')
 
@@ -54,7 +52,9 @@ export async function startSupabase(db) {
   routes.use('/storage/v1/*', authenticate(ANON_KEY))
   routes.post('/rest/v1/rpc/:name', async (c, next) => {
     const isPlain = !c.req.url.includes('?') && (c.req.header('Content-Profile') ?? 'public') === 'public'
-    return (isPlain && (await rpc.call(c.req.param('name'), await c.req.text(), c.var.claims))) || next()
+    if (!isPlain) return next()
+    const encodings = c.req.header('Accept-Encoding')
+    return (await rpc.call(c.req.param('name'), await c.req.text(), c.var.claims, encodings)) ?? next()
   })
   routes.route('/storage/v1/object/sign', signedUrlRoutes(lite, jwtSecret))
   for (const path of ['/rest/v1/*', '/storage/v1/*']) {

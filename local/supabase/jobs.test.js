@@ -102,3 +102,24 @@ test('people cannot reach jobs, requests or secrets', async () => {
     where has_schema_privilege(role, schema, 'usage')`)
   assert.deepEqual(open, [])
 })
+
+test('stopping lets a running job finish, and logs nothing', async (t) => {
+  const other = await startTestStack()
+  const logged = t.mock.method(console, 'error', () => {})
+  const realFetch = fetch
+  let stopping
+  // Stopped just as the job asks the database for its work.
+  await other.sql('select cron.unschedule(jobname) from cron.job')
+  const job = realFetch(`${other.url}/functions/v1/api/jobs/payments`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${other.env.JOB_SECRET}` },
+  })
+  t.mock.method(globalThis, 'fetch', (...request) => {
+    stopping ??= other.stop()
+    return realFetch(...request)
+  })
+  assert.equal((await job).status, 200)
+  assert.ok(stopping)
+  await stopping
+  assert.equal(logged.mock.callCount(), 0)
+})

@@ -1,7 +1,10 @@
+import { gzipSync } from 'node:zlib'
 import { quoteName } from '../database/session.js'
 import { refusal } from './refusals.js'
 
 /** @typedef {{ name: string, names: string[], types: string[], required: number, readOnly: boolean }} Signature */
+
+export const COMPRESS_FROM_BYTES = 8192
 
 const JSON_FUNCTIONS = `
   select proname as name, coalesce(proargnames, '{}') as names, pronargs - pronargdefaults as required,
@@ -35,6 +38,22 @@ function callText({ name, names, types }, given) {
 }
 
 /**
+ * Compressed at once and lightly: as a stream, a trip's reply took longer than its query.
+ * @param {string} json @param {string} acceptedEncodings
+ */
+function jsonReply(json, acceptedEncodings) {
+  const isGzipped = json.length >= COMPRESS_FROM_BYTES && /\bgzip\b/.test(acceptedEncodings)
+  const body = isGzipped ? gzipSync(json, { level: 1 }) : Buffer.from(json)
+  return new Response(body, {
+    headers: {
+      'Content-Type': 'application/json; charset=utf-8',
+      'Content-Length': `${body.length}`,
+      ...(isGzipped && { 'Content-Encoding': 'gzip' }),
+    },
+  })
+}
+
+/**
  * Calls functions that return one JSON value as PostgREST does: the body goes to Postgres as text and
  * the result comes back as text. Lite would parse and rebuild both, which is slow and rounds numbers.
  * @param {import('../database/index.js').Database} db
@@ -53,21 +72,20 @@ export function createJsonRpc(db) {
      * @param {string} name
      * @param {string} body
      * @param {import('./callers.js').Claims} claims
+     * @param {string} [acceptedEncodings]
      */
-    async call(name, body, claims) {
+    async call(name, body, claims, acceptedEncodings = '') {
       const given = argumentNames(body || '{}')
       if (!given) return
       const matches = signatures.filter((signature) => signature.name === name && accepts(signature, given))
       if (matches.length !== 1) return
       try {
-        const [{ result }] = await db.asCaller(claims, async (sql) => {
-          if (matches[0].readOnly) await sql('set transaction read only')
-          return sql(callText(matches[0], given), given.length ? [body] : [])
-        })
-        const json = Buffer.from(String(result))
-        return new Response(json, {
-          headers: { 'Content-Type': 'application/json; charset=utf-8', 'Content-Length': `${json.length}` },
-        })
+        const [{ result }] = await db.asCaller(
+          claims,
+          (sql) => sql(callText(matches[0], given), given.length ? [body] : []),
+          matches[0],
+        )
+        return jsonReply(String(result), acceptedEncodings)
       } catch (error) {
         return refusal(error, claims.role)
       }

@@ -42,6 +42,7 @@ create table public.segment_commissions (
   advisor_id text not null references public.users on update cascade,
   amount numeric not null check (amount >= 0)
 );
+create index on public.segment_commissions (advisor_id);
 
 alter table public.proposals enable row level security;
 alter table public.segment_commissions enable row level security;

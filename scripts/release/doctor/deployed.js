@@ -78,7 +78,7 @@ async function publicKeys({ env, app }) {
 const FUNCTION_REFUSALS = {
   401: 'Supabase’s own token check is on. Deploy with supabase/config.toml, which turns it off.',
   403: 'Its JOB_SECRET differs from this one.',
-  404: 'It is not deployed, or is an older release. Run supabase functions deploy api.',
+  404: 'It is not deployed, or is an older release. Run supabase functions deploy api --use-api.',
   500: 'It did not start. Its log names any missing setting.',
   503: 'It did not start. Its log names any missing setting.',
 }

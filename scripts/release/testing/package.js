@@ -48,7 +48,7 @@ test('a client signs in and opens a trip', async (t) => {
   await submitSignIn(page, 'client@example.com', DEMO_PASSWORD)
   await shown(page, 'Japan in blossom').last().click()
   await page.waitForURL(/\/trips\/[\w-]+/)
-  await shown(page, /BA 7/).first().waitFor()
+  await shown(page, 'Car from Haneda').first().waitFor()
 })
 
 test('its other commands run', async () => {

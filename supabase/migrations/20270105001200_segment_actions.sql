@@ -117,6 +117,8 @@ begin
   elsif cardinality(ids) < json_array_length(inputs) then
     perform private.refuse(400, 'Two of these bookings have the same id.', 'id');
   end if;
+  perform private.check_proposal_size(count(*)) from json_array_elements(inputs) input
+  where input ->> 'draft' is not null group by input -> 'draft' ->> 'id';
 end $$;
 
 -- A plan made while the tables were small would scan them once for each segment of a long list.

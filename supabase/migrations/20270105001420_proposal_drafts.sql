@@ -73,11 +73,19 @@ begin
   return segment;
 end $$;
 
+-- Each segment becomes a line of its invoice.
+create function private.check_proposal_size(segments bigint) returns void
+language plpgsql set search_path = '' as $$
+begin
+  if segments > private.limit_for('linesPerInvoice') then
+    perform private.refuse(400, format('A proposal can hold at most %s segments.', private.limit_for('linesPerInvoice')));
+  end if;
+end $$;
+
 -- Brings a trip's drafts into line with their segments. A segment with no price has no say in the currency.
 create function private.total_drafts(trip_id uuid) returns void
 language plpgsql set search_path = '' as $$
 declare
-  most constant int := private.limit_for('linesPerInvoice');
   draft record;
 begin
   for draft in
@@ -99,12 +107,11 @@ begin
     ) held
     where p.trip_id = total_drafts.trip_id and p.state = 'draft'
   loop
+    perform private.check_proposal_size(jsonb_array_length(draft.lines));
     if cardinality(draft.currencies) > 1 then
       perform private.refuse(
         400, format('A proposal has one currency, and “%s” would mix %s. Use one, or start another proposal.',
           draft.title, array_to_string(draft.currencies, ' and ')));
-    elsif jsonb_array_length(draft.lines) > most then
-      perform private.refuse(400, format('A proposal can hold at most %s segments.', most));
     elsif draft.total >= 1e12 then
       perform private.refuse(400, format('The total of “%s” would be too large.', draft.title));
     end if;

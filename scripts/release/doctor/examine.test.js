@@ -5,6 +5,7 @@ import { writeFileSync } from 'node:fs'
 import { createServer } from 'node:http'
 import { join } from 'node:path'
 import { after, before, test } from 'node:test'
+import { SIMULATED_KEY } from '../../../local/simulators/anthropic.js'
 import { startTestStack } from '../../../local/testing/harness.js'
 import { temporaryFolder, until } from '../../../local/testing/helpers.js'
 import { newAdvisor } from '../../../supabase/tests/fixtures.js'
@@ -107,14 +108,16 @@ for (const [subject, words, changes] of [
   [
     'Support’s model',
     /refused ANTHROPIC_API_KEY/,
-    () => ({ ANTHROPIC_API_KEY: 'another', ANTHROPIC_BASE_URL: answering(401) }),
+    () => ({ ANTHROPIC_API_KEY: 'another', ANTHROPIC_BASE_URL: `${stack.url}/demo/anthropic` }),
   ],
 ]) {
   test(`${subject}: ${words.source}`, async () =>
     assert.match((await faultsWith(changes(), { paid: true }))[subject] ?? '', words))
 }
 
-test('Amadeus takes the right key and secret', async () => {
+test('Amadeus and Anthropic, which the demo does not use, take the right keys', async () => {
+  const model = { ANTHROPIC_API_KEY: SIMULATED_KEY, ANTHROPIC_BASE_URL: `${stack.url}/demo/anthropic` }
+  assert.equal((await faultsWith(model))['Support’s model'], undefined)
   assert.equal((await faultsWith({ FLIGHT_PROVIDER: 'amadeus' }))['Flight status'], undefined)
 })
 

@@ -1,8 +1,10 @@
 // The server function under Deno, from only the files that are deployed and the packages that deno.json names.
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { cpSync } from 'node:fs'
 import { join } from 'node:path'
 import { after, test } from 'node:test'
+import { SIMULATED_KEY } from '../../../local/simulators/anthropic.js'
 import { temporaryFolder, until } from '../../../local/testing/helpers.js'
 import { newPhone } from '../../../local/testing/phones.js'
 import { digestsOf } from '../../../supabase/functions/api/deployment.js'
@@ -13,6 +15,12 @@ import { inCheckout, run, serve } from './processes.js'
 
 const DENO = 'deno@2.9.6'
 const FUNCTION = ['--config=supabase/functions/api/deno.json', 'supabase/functions/api/index.js']
+
+const withModel = ({ env, url }) => ({
+  ...env,
+  ANTHROPIC_API_KEY: SIMULATED_KEY,
+  ANTHROPIC_BASE_URL: `${url}/demo/anthropic`,
+})
 
 let server
 after(() => server?.stop())
@@ -37,7 +45,7 @@ const agency = withAgency(async ({ stack }) => {
   server = await serve(deno, ['run', '--cached-only', '--allow-env', '--allow-net=127.0.0.1', ...FUNCTION], {
     cwd,
     env: {
-      ...stack.env,
+      ...withModel(stack),
       ...quiet,
       NPM_CONFIG_REGISTRY: fetching.NPM_CONFIG_REGISTRY,
       DENO_SERVE_ADDRESS: 'tcp:127.0.0.1:0',
@@ -83,8 +91,20 @@ test('geocoding: an address gets its coordinates', async () => {
   assert.equal((await trip.read()).segments[0].lat, place.lat)
 })
 
+test('support: the model’s answer comes back with its source', async () => {
+  const question = 'What works with no signal?'
+  const script = { question, says: [{ text: 'Your saved trips do.', cites: [0] }] }
+  await fetch(`${agency.stack.url}/demo/anthropic/script`, { method: 'PUT', body: JSON.stringify(script) })
+  const { blocks, sources } = await call(agency.client.token, 'POST', '/support/answers', {
+    id: randomUUID(),
+    question,
+  })
+  assert.match(JSON.stringify(blocks), /Your saved trips do/)
+  assert.match(sources[0].url, /\/help\/offline/)
+})
+
 test('doctor: the function reports its settings', async () => {
-  const { env } = agency.stack
+  const env = withModel(agency.stack)
   assert.deepEqual(await call(env.JOB_SECRET, 'GET', '/setting-digests'), await digestsOf(env))
 })
 

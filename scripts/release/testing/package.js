@@ -4,7 +4,7 @@ import { existsSync, readdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { after, before, test } from 'node:test'
 import { pathToFileURL } from 'node:url'
-import { shown, submitSignIn } from '../../../e2e/testing/app.js'
+import { heading, shown, submitSignIn } from '../../../e2e/testing/app.js'
 import { DEMO_PASSWORD } from '../../../local/demo/index.js'
 import { temporaryFolder } from '../../../local/testing/helpers.js'
 import { newPage } from './browser.js'
@@ -42,13 +42,16 @@ test('it carries the built app, and keeps its data outside itself', () => {
   assert.ok(existsSync(join(cwd, '.data')))
 })
 
-test('a client signs in and opens a trip', async (t) => {
+test('a client signs in and opens a trip and a help page', async (t) => {
   const page = await newPage(t)
   await page.goto(server.match[1])
   await submitSignIn(page, 'client@example.com', DEMO_PASSWORD)
   await shown(page, 'Japan in blossom').last().click()
   await page.waitForURL(/\/trips\/[\w-]+/)
   await shown(page, 'Car from Haneda').first().waitFor()
+
+  await page.goto(`${server.match[1]}/help/offline/`)
+  await heading(page, 'With no signal').first().waitFor()
 })
 
 test('its other commands run', async () => {

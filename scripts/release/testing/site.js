@@ -69,6 +69,13 @@ test('a script is kept for good, and a missing file does not come back as the pa
     assert.equal((await get(path)).status, 404, path)
 })
 
+test('the help pages are served, with or without a closing slash', async () => {
+  for (const path of ['/help', '/help/'])
+    assert.match((await get(path)).text, /href="\/help\/offline\/"/, path)
+  for (const path of ['/help/offline', '/help/offline/'])
+    assert.match((await get(path)).text, /<h1>With no signal/, path)
+})
+
 test('the link associations are served as JSON', async () => {
   for (const name of ['apple-app-site-association', 'assetlinks.json']) {
     const { headers, text } = await get(`/.well-known/${name}`)

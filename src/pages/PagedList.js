@@ -13,12 +13,13 @@ import { messageOf } from '../utils/errors.js'
 /** @import { ReactElement } from 'react' */
 
 /**
- * Fills a page that does not scroll, and fetches more as its end comes near.
+ * Fills a page that does not scroll, and fetches more as its end comes near. `header` scrolls with it.
  * @template {{ id: string }} Item
  * @param {{ query: import('@tanstack/react-query').UseInfiniteQueryResult<unknown>, items: Item[] | undefined,
- *   render: (item: Item) => ReactElement, typeOf?: (item: Item) => string, empty: ReactElement }} props
+ *   render: (item: Item) => ReactElement, typeOf?: (item: Item) => string,
+ *   header?: ReactElement, empty: ReactElement }} props
  */
-export function PagedList({ query, items, render, typeOf, empty }) {
+export function PagedList({ query, items, render, typeOf, header, empty }) {
   const online = useOnline()
   const now = useNow()
   const { hasNextPage, isFetching, isError, fetchNextPage } = query
@@ -27,18 +28,18 @@ export function PagedList({ query, items, render, typeOf, empty }) {
 
   // A refresh and a further page would cancel each other, so the page waits its turn.
   useEffect(() => {
-    if (endReachedAt >= held && hasNextPage && !isFetching && !isError) fetchNextPage()
+    if (endReachedAt === held && hasNextPage && !isFetching && !isError) fetchNextPage()
   }, [endReachedAt, held, hasNextPage, isFetching, isError, fetchNextPage])
 
-  if (!items) return <QueryState query={query} />
-  const footer = !online ? null : isError ? (
-    <Column style={{ gap: space.sm, paddingBottom: space.xl }}>
-      <Notice tone="warning">{messageOf(query.error)}</Notice>
-      <Button kind="secondary" label="Try again" onPress={() => query.refetch()} />
-    </Column>
-  ) : hasNextPage ? (
-    <Loading />
-  ) : null
+  const footer =
+    !online || !items ? null : isError ? (
+      <Column style={{ gap: space.sm, paddingBottom: space.xl }}>
+        <Notice tone="warning">{messageOf(query.error)}</Notice>
+        <Button kind="secondary" label="Try again" onPress={() => query.refetch()} />
+      </Column>
+    ) : hasNextPage ? (
+      <Loading />
+    ) : null
   return (
     <>
       <FlashList
@@ -50,7 +51,8 @@ export function PagedList({ query, items, render, typeOf, empty }) {
         onEndReached={() => setEndReachedAt(held)}
         onEndReachedThreshold={2}
         renderItem={({ item }) => <Column style={{ paddingBottom: space.md }}>{render(item)}</Column>}
-        ListEmptyComponent={empty}
+        ListHeaderComponent={header}
+        ListEmptyComponent={items ? empty : <QueryState query={query} />}
         ListFooterComponent={footer}
       />
       {!online && query.dataUpdatedAt > 0 && (

@@ -1,8 +1,9 @@
 import { createContext, Fragment, use, useId, useLayoutEffect, useRef, useState } from 'react'
-import { useWindowDimensions, View } from 'react-native'
-import { space, useTextScale, useWide } from '../theme'
+import { View } from 'react-native'
+import { space, useTextScale } from '../theme'
 import { reveal } from './scrolling'
 import { HostContext } from './useFormField'
+import { useRoomy } from './useRoomy'
 
 /** @typedef {import('react').ReactNode} Node */
 /** @typedef {Record<string, Node>} Panels */
@@ -47,9 +48,7 @@ export function useCell(width) {
 
 /** Side by side at a desk, and one after the other on a phone or in large text. @param {{ left: Node, right: Node, centred?: boolean }} props */
 export function TwoColumns({ left, right, centred }) {
-  const { width } = useWindowDimensions()
-  const scale = useTextScale()
-  const wide = useWide() && width / scale >= 700
+  const wide = useRoomy()
   const column = { gap: space.lg, flex: wide ? 1 : undefined }
   return (
     <View

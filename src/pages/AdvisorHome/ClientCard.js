@@ -8,8 +8,9 @@ import { Card, Divider } from '../../components/Card'
 import { Chip } from '../../components/Chip'
 import { LinkRow } from '../../components/LinkRow'
 import { Text } from '../../components/Text'
-import { space } from '../../components/theme'
+import { space, useCramped } from '../../components/theme'
 import { tripStanding, tripSummary } from '../../utils/trips.js'
+import { dotted } from '../../utils/words.js'
 
 const SHOWN_AT_FIRST = 4
 
@@ -17,11 +18,12 @@ export const ClientCard = memo(
   /** @param {import('../routes').TabProps & { listing: import('../../utils/directory.js').Listing, now: number, wide: boolean }} props */
   function ClientCard({ listing: { client, trips }, now, wide, navigation }) {
     const [expanded, setExpanded] = useRecyclingState(false, [client.id])
+    const cramped = useCramped()
     const shown = expanded ? trips : trips.slice(0, SHOWN_AT_FIRST)
     return (
       <Card style={[styles.card, wide && styles.wideCard]}>
-        <View style={[styles.client, wide && styles.wideClient]}>
-          <View style={styles.fill}>
+        <View style={[styles.client, wide && styles.wideClient, cramped && styles.wrapped]}>
+          <View style={cramped ? styles.whole : styles.fill}>
             <Text variant="heading" level={2}>
               {client.name}
             </Text>
@@ -47,10 +49,10 @@ export const ClientCard = memo(
               {(index > 0 || !wide) && <Divider />}
               <LinkRow
                 label={trip.title}
-                detail={tripSummary(trip, now)}
+                detail={dotted(tripSummary(trip, now), cramped && tripStanding(trip, now).label)}
                 onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
               >
-                <Chip {...tripStanding(trip, now)} />
+                {!cramped && <Chip {...tripStanding(trip, now)} />}
               </LinkRow>
             </View>
           ))}
@@ -73,6 +75,8 @@ const styles = StyleSheet.create({
   wideCard: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl + space.md },
   client: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm, marginRight: -space.md },
   wideClient: { width: 360 },
+  wrapped: { flexWrap: 'wrap' },
+  whole: { width: '100%', paddingRight: space.md },
   fill: { flex: 1 },
   none: { paddingBottom: space.md },
   wideNone: { paddingVertical: space.page },

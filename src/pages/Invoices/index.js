@@ -5,9 +5,10 @@ import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { EmptyState } from '../../components/EmptyState'
 import { InvoiceRow } from '../../components/InvoiceRow'
+import { Screen } from '../../components/Screen'
 import { useInvoicePages } from '../../stores/invoices'
-import { FilteredScreen } from '../FilteredScreen'
 import { PagedList } from '../PagedList'
+import { useFilter } from '../useFilter'
 
 /** @type {{ label: string, state?: import('../../utils/invoices.js').Invoice['state'], empty: string }[]} */
 const FILTERS = [
@@ -18,42 +19,36 @@ const FILTERS = [
   { label: 'Void', state: 'void', empty: 'No invoice has been voided.' },
 ]
 
-/** @param {{ filter: (typeof FILTERS)[number], showAll: () => void } & import('../routes').TabProps} props */
-function List({ filter: { state, empty }, showAll, navigation }) {
+/** @param {import('../routes').TabProps} props */
+export default function Invoices({ navigation }) {
+  const { state, empty, header, showAll } = useFilter(FILTERS, {
+    eyebrow: 'To your clients',
+    title: 'Invoices',
+    aside: <Button label="New invoice" icon={Plus} onPress={() => navigation.navigate('QuickInvoice')} />,
+  })
   const query = useInvoicePages(state ?? null)
   const invoices = useMemo(() => query.data?.pages.flatMap((page) => page.invoices), [query.data])
   return (
-    <PagedList
-      query={query}
-      items={invoices}
-      render={(invoice) => (
-        <Card divided>
-          <InvoiceRow
-            forAdvisor
-            invoice={invoice}
-            onPress={() => navigation.navigate('Checkout', { invoiceId: invoice.id })}
-          />
-        </Card>
-      )}
-      empty={
-        <EmptyState icon={ReceiptText} title={state ? undefined : 'No invoices yet'} message={empty}>
-          {state && <Button kind="secondary" label="Show all" onPress={showAll} />}
-        </EmptyState>
-      }
-    />
-  )
-}
-
-/** @param {import('../routes').TabProps} props */
-export default function Invoices({ navigation }) {
-  return (
-    <FilteredScreen
-      eyebrow="To your clients"
-      title="Invoices"
-      filters={FILTERS}
-      aside={<Button label="New invoice" icon={Plus} onPress={() => navigation.navigate('QuickInvoice')} />}
-    >
-      {(filter, showAll) => <List {...{ filter, showAll, navigation }} />}
-    </FilteredScreen>
+    <Screen scroll={false}>
+      <PagedList
+        header={header}
+        query={query}
+        items={invoices}
+        render={(invoice) => (
+          <Card divided>
+            <InvoiceRow
+              forAdvisor
+              invoice={invoice}
+              onPress={() => navigation.navigate('Checkout', { invoiceId: invoice.id })}
+            />
+          </Card>
+        )}
+        empty={
+          <EmptyState icon={ReceiptText} title={state ? undefined : 'No invoices yet'} message={empty}>
+            {state && <Button kind="secondary" label="Show all" onPress={showAll} />}
+          </EmptyState>
+        }
+      />
+    </Screen>
   )
 }

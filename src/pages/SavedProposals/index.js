@@ -1,7 +1,8 @@
 import { Button } from '../../components/Button'
+import { Screen } from '../../components/Screen'
 import { useProposalList } from '../../stores/proposalViews'
-import { FilteredScreen } from '../FilteredScreen'
 import { ProposalList } from '../Proposals/ProposalList'
+import { useFilter } from '../useFilter'
 
 /** @type {{ label: string, state?: import('../../utils/proposals.js').ProposalState, empty: string }[]} */
 const FILTERS = [
@@ -12,25 +13,28 @@ const FILTERS = [
   { label: 'Declined', state: 'declined', empty: 'No proposal has been declined.' },
 ]
 
-/** @param {{ filter: (typeof FILTERS)[number], showAll: () => void } & import('../routes').TabProps} props */
-function List({ filter: { state, empty }, showAll, navigation }) {
-  const query = useProposalList({ state })
-  return (
-    <ProposalList query={query} proposals={query.data} navigation={navigation} empty={empty}>
-      <Button
-        kind="secondary"
-        label={state ? 'Show all' : 'Choose a trip'}
-        onPress={state ? showAll : () => navigation.navigate('Home')}
-      />
-    </ProposalList>
-  )
-}
-
 /** @param {import('../routes').TabProps} props */
 export default function SavedProposals({ navigation }) {
+  const { state, empty, header, showAll } = useFilter(FILTERS, {
+    eyebrow: 'To your clients',
+    title: 'Saved Proposals',
+  })
+  const query = useProposalList({ state })
   return (
-    <FilteredScreen eyebrow="To your clients" title="Saved Proposals" filters={FILTERS}>
-      {(filter, showAll) => <List {...{ filter, showAll, navigation }} />}
-    </FilteredScreen>
+    <Screen scroll={false}>
+      <ProposalList
+        header={header}
+        query={query}
+        proposals={query.data}
+        navigation={navigation}
+        empty={empty}
+      >
+        <Button
+          kind="secondary"
+          label={state ? 'Show all' : 'Choose a trip'}
+          onPress={state ? showAll : () => navigation.navigate('Home')}
+        />
+      </ProposalList>
+    </Screen>
   )
 }

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { Badge } from '../../components/Badge'
 import { Chip } from '../../components/Chip'
 import { Text } from '../../components/Text'
-import { makeStyles, radius, space, tint, TOUCH } from '../../components/theme'
+import { makeStyles, radius, space, tint, TOUCH, useCramped } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { useOutbox } from '../../stores/outboxQueue'
 import { chatTime } from '../../utils/chatLines.js'
@@ -11,6 +11,7 @@ import { toMs } from '../../utils/time.js'
 /** @param {import('../../utils/chatLines.js').ThreadListing & { now: number, selected: boolean, onPress: () => void }} props */
 export function ThreadRow({ thread, client, now, selected, onPress }) {
   const styles = useStyles()
+  const cramped = useCramped()
   const backlog = useOutbox(({ unsent, stalled }) => {
     const here = unsent.filter(({ threadId }) => threadId === thread.id)
     return here.some(({ failure }) => failure) ? 'Failed' : here.length && stalled ? 'Queued' : ''
@@ -30,14 +31,16 @@ export function ThreadRow({ thread, client, now, selected, onPress }) {
       onPress={onPress}
       style={[styles.row, selected && styles.selected]}
     >
-      <View style={styles.initial}>
-        <Text variant="heading" tone="accent" maxFontSizeMultiplier={1.2}>
-          {[...client.name][0].toUpperCase()}
-        </Text>
-      </View>
+      {!cramped && (
+        <View style={styles.initial}>
+          <Text variant="heading" tone="accent" maxFontSizeMultiplier={1.2}>
+            {[...client.name][0].toUpperCase()}
+          </Text>
+        </View>
+      )}
       <View style={styles.text}>
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={1} style={styles.text}>
+        <View style={!cramped && styles.line}>
+          <Text variant="strong" numberOfLines={cramped ? 2 : 1} style={!cramped && styles.text}>
             {client.name}
           </Text>
           <Text variant="small" figures>

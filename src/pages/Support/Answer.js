@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
 import { Text } from '../../components/Text'
-import { space, TOUCH } from '../../components/theme'
+import { space, TOUCH, useCramped } from '../../components/theme'
 import { Touchable } from '../../components/Touchable'
 import { withGuides } from '../../utils/support.js'
 import { Guide } from './Guide'
@@ -18,6 +18,7 @@ const plain = (spans) => spans.map((span) => ('text' in span ? span.text : '')).
 
 /** @param {{ row: TableRow, onCite: import('./Spans').OnCite }} props */
 function RowCard({ row, onCite }) {
+  const cramped = useCramped()
   const [first, ...cells] = row.content
   return (
     <View role="group" aria-label={plain(first.value)}>
@@ -27,7 +28,7 @@ function RowCard({ row, onCite }) {
           <Spans variant="strong" spans={first.value} onCite={onCite} />
         </View>
         {cells.map(({ column, value }, index) => {
-          const beside = plain(value).length <= LONGEST_BESIDE
+          const beside = !cramped && plain(value).length <= LONGEST_BESIDE
           return (
             <View key={index} style={beside && styles.cell}>
               <Text variant="small" style={beside && styles.column}>

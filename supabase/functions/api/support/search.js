@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch'
 import { PASSAGES } from './passages.js'
-import { createSpeller, isOrdinary, spell, termOf, termsOf } from './terms.js'
+import { createSpeller, isAboutApp, isOrdinary, spell, termOf, termsOf } from './terms.js'
 
 /**
  * @typedef {'client' | 'advisor'} Role
@@ -19,8 +19,8 @@ const BOOST = { title: 1.5, heading: 2, asked: 2, prose: 1, steps: 0.3 }
 /** How much an audience's articles count for a role. One that is not listed is never searched.
  * @type {Record<Role, Record<string, number>>} */
 const READS = { client: { everyone: 1, clients: 1 }, advisor: { everyone: 0.7, advisors: 1, clients: 0.5 } }
-/** The share of a question's information that a passage must hold to answer it: more, if it rests on one word. */
-const LEAST_COVERAGE = { severalWords: 0.5, oneWord: 0.62 }
+/** The share of a question's information that a passage must hold to answer it, by what the two have in common. */
+const LEAST_COVERAGE = { partOfApp: 0.38, severalWords: 0.5, oneWord: 0.62 }
 /** How far a word is covered, by where it is found. */
 const CREDIT = { subject: 1, passage: 0.8, article: 0.6, help: 0.25 }
 /** An ordinary word says little about a question, and an unknown name less than another unknown word. */
@@ -28,6 +28,7 @@ const WEIGHT = { ordinary: 0.25, names: 0.5 }
 /** A word that only a few passages use may be there by chance, so it weighs no more than if this many did. */
 const FEWEST_HOLDERS = 3
 const MOST_PASSAGES = 5
+const MOST_CLAUSES = 8
 const STEP = /^\d+\. .*/gm
 
 /** @param {Role} role */
@@ -103,25 +104,45 @@ function headingFit(terms, { heading }) {
   return 1 + terms.filter(({ term }) => named.includes(term)).length / Math.max(named.length, 2)
 }
 
-/** The passages that answer a question, best first, or none if the help does not cover it.
- * @param {string} question @param {Role} role @returns {Match[]} */
-export function findPassages(question, role) {
+/** @param {string[]} shared The terms that a question and a passage both have. */
+function evidence(shared) {
+  if (shared.some(isAboutApp)) return 'partOfApp'
+  return shared.filter((term) => !isOrdinary(term)).length > 1 ? 'severalWords' : 'oneWord'
+}
+
+/** The best passages, or none if the first does not cover enough. @param {string} text @param {Role} role */
+function search(text, role) {
   const library = (libraries[role] ??= buildLibrary(role))
-  const terms = readTerms(question, library)
+  const terms = readTerms(text, library)
   const results = library.index.search(terms.map(({ term }) => term).join(' '), {
     boost: BOOST,
     boostTerm: (term) => (isOrdinary(term) ? 0.5 : 1),
-    tokenize: (text) => text.split(' '),
+    tokenize: (joined) => joined.split(' '),
   })
   const matches = results.map(({ id, score, queryTerms, match }) => {
     const passage = library.passages[id]
     const covered = coverage(terms, passage, match)
     // MiniSearch multiplies by the number of terms found. Coverage does that job, and knows their weight.
     const relevance = (score / queryTerms.length) * covered ** 3 * headingFit(terms, passage)
-    const isSingle = queryTerms.filter((term) => !isOrdinary(term)).length < 2
-    const answers = covered >= LEAST_COVERAGE[isSingle ? 'oneWord' : 'severalWords']
-    return { passage, answers, score: relevance * READS[role][passage.audience] }
+    return {
+      passage,
+      covered,
+      evidence: evidence(queryTerms),
+      score: relevance * READS[role][passage.audience],
+    }
   })
   const best = matches.sort((a, b) => b.score - a.score).slice(0, MOST_PASSAGES)
-  return best[0]?.answers ? best : []
+  return best.length && best[0].covered >= LEAST_COVERAGE[best[0].evidence] ? best : []
+}
+
+/** The passages that answer a question, best first, or none if the help does not cover it.
+ * @param {string} question @param {Role} role @returns {Match[]} */
+export function findPassages(question, role) {
+  const whole = search(question, role)
+  const clauses = question.split(/[,.;:!?]\s| (?:and|but|so|because) /)
+  if (whole.length || clauses.length < 2) return whole
+  // People tell a story before they ask, so one clause may be the whole question.
+  const found = clauses.slice(-MOST_CLAUSES).map((clause) => search(clause, role))
+  const sure = found.filter(([best]) => best && best.evidence !== 'oneWord')
+  return sure.sort(([a], [b]) => b.score - a.score)[0] ?? []
 }

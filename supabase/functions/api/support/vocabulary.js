@@ -14,7 +14,7 @@ export const FILLER = new Set(
   said same say saying says seem seems shall she shes should shouldnt simply since so some somebody someone something
   somewhere soon sorry still such supposed sure take taken takes tell than thank thanks that thats the their them then
   there theres these they theyre theyve thing things think this those though through to today tomorrow tonight too took
-  tried tries try trying two u under until up upon us use used using ve very via want wanted wants was wasnt way ways we
+  tried tries try trying two u under until up upon us use used using ve very via want wanted wants was wasnt way ways we wed
   well went were weve what whats when whenever where wheres whether which while who whom whos whose why will wish with
   wondering wont would wouldnt yesterday yet you your youre accidentally almost apparently asap best better easily
   happen happened happens honestly idea later moment quickly right urgent urgently whole suddenly`),
@@ -22,20 +22,42 @@ export const FILLER = new Set(
 
 /** Words too general to make a subject. They count for a little, whether the help uses them or not. */
 export const ORDINARY =
-  words(`above across act ahead allow alone another answer appreciate area arrange arrive ask assume
-  available awful bad beforehand begin behind believe below between big bother bottom bought box bring broke broken
-  button care case certain chance choose clear click close colleague company complete confused continue couple course
-  daughter day deal decide different difficult early easy end enough entire expect explain extra fact fair family
-  far father feel felt figure fine finish first follow four five friday friend front full further girl glad great
-  guess guy hand handle hard hear heard help hold home hope hour huge husband important include inside install issue
-  job kid knew lady large leave left less letter life line list long lose lost love low main man manage matter mean meant
-  mention middle mind minute miss monday month most mother move mr mrs ms near next nice night normal note notice
-  odd office old oops open option order page past people perhaps person pick place plus point prefer press pretty
-  previous probably problem process properly question ready real realise realize reason recent rest run saturday screen
-  second section seven set several short side simple single sit six small somehow son sort spot spring start stay step
-  stop straight strange stuff summer autumn winter sunday system tab talk tap ten third thought three thursday
-  tiny together told top touch trouble true tuesday turn type understand unless usual wait wednesday week weekend weird
-  wife within without woman word work worry worried write wrote written year app see time`)
+  words(`above absolutely across act advance afraid afterwards against ahead allow alone aloud although among
+  annoying another answer anymore apart app appreciate area arrange arrive aside ask assume attempt
+  automatically autumn available aware awful bad basically became become beforehand began begin begun
+  behind believe below between big blue bother bottom bought box bring broke broken brother brought busy
+  button calm care carry case catch cause certain chance chap child children choose clear clearly click
+  close colleague common company complete concern confused confusing consider constantly contain continue
+  control correctly couple course cover current dad daughter day deal decide decision definitely describe
+  detail different difficult directly discover dozen drop early easy effect eight elsewhere end enough
+  entire especially eventually exact example except exist expect explain explanation extra extremely fact
+  fair family far fast father favour feature feel fellow felt field figure fill final fine finish first
+  fit five folks follow form forward four frequently fresh friday friend front full fully function further
+  gather general gentleman girl glad grab great green grey guess guy hand handle happy hard hate heading
+  hear heard help hold home hope hour huge hurry husband icon imagine immediately important impossible
+  include indeed info information inside install instant intend interested involve issue job kid kids knew
+  lady large lately latest lead learn least leave left lend less letter life line list listen load locate
+  long lose lost love lovely low lucky madam main man manage matter mean meant meanwhile meet mention
+  middle midnight mind minute miss monday month most mostly mother move mr mrs ms mum near nearly
+  necessary neither nervous next nice night nine noon normal note notice obviously occur odd office often
+  old oops open operate option order original otherwise outside page parent particular pass past people
+  perfect perhaps period person pick place plenty plus point pop practical prefer present press pretty
+  prevent previous probably problem process properly provide pull purpose question quick quiet random
+  ready real realise realize reason recent red regarding regular remain repeat require rest result round
+  run saturday screen scroll second section see self separate serious service set seven several short
+  shortly side similar simple single sir sister sit situation six slight slow small somehow sometimes son
+  sort sorted special specific spend spot spring stand start stay step stop straight strange stuff sudden
+  suit summer sunday suppose surprise swipe system tab talk tap telling ten terrible therefore third
+  thought three throughout thursday till time tiny together told top touch toward trouble true tuesday
+  turn twelve type typical unable understand unexpected unfortunately unless unsure upset useful user
+  usual various version wait walk wednesday week weekend weird whatever wherever whoever wife willing
+  winter within without woman wonder wonderful word work worried worry worth write written wrongly wrote
+  year yellow young yourself`)
+
+/** Words for parts of the app. Unlike a flight or a hotel, they seldom come up in a question about anything else. */
+export const APP_WORDS =
+  words(`alert complication confirmation draft homescreen invoice link lockscreen message nextup
+  offline password proposal queued register segment signin signout timeline undo void widget zone`)
 
 /** Phrases whose meaning is not in their words. They are read in questions and articles alike.
  * @type {[RegExp, string][]} */
@@ -44,14 +66,14 @@ export const PHRASES = [
     /\b(no|without( an?| any)?|bad|poor|lose|lost|(dont|wont|not) have( an?| any)?) (mobile |phone |cell )?(signal|internet|wifi|wi fi|data|reception|service|coverage|network|connection)\b/g,
     'offline',
   ],
-  [/\b((air|aero)?plane|flight) mode\b/g, 'offline'],
+  [/\b(airplane|aeroplane|plane|flight) mode\b/g, 'offline'],
   [/\b(sign|log)(s|ged|ging|ed|ing)? ?(me |myself )?(out|off)\b/g, 'signout'],
   [/\b(sign|log)(s|ged|ging|ed|ing)? ?(back )?(in|on|into)\b|\blocked out\b/g, 'signin'],
   [/\bsign(ing)? ?up\b/g, 'register'],
   [/\be mail/g, 'email'],
   [/\bwi fi\b/g, 'wifi'],
   [/\b(pick|picks|picking) (me |us )?up\b/g, 'pickup'],
-  [/\btime ?zones?\b/g, 'zone'],
+  [/\btime ?zones?\b|\blocal time\b/g, 'zone'],
   [/\b(lock|home) screen\b/g, '$1screen'],
   [/\bnext up\b/g, 'nextup'],
   [/\bmoney back\b/g, 'refund'],
@@ -74,7 +96,9 @@ export const PHRASES = [
   [/\blast updated\b/g, 'lastupdated'],
   [/\balready booked\b/g, 'alreadybooked booked'],
   [/\bin one go\b/g, 'limit'],
-  [/\bmy cut\b/g, 'commission'],
+  [/\b(up to|out of) date\b/g, 'stale'],
+  [/\b(do you|can you) (accept|take)\b/g, 'method'],
+  [/\b(did|do|will) i make\b|\bmy cut\b/g, 'commission'],
   [/\bset(ting)? up\b/g, 'add'],
 ]
 
@@ -95,7 +119,7 @@ export const SAME_WORDS = `
   contact reach
   copy duplicate clone reuse
   cruise ship boat yacht
-  currency euro dollar pound sterling yen franc usd eur gbp
+  currency euro dollar pound sterling yen usd eur gbp
   decline reject refuse
   delay late
   directions navigate navigation map route
@@ -116,7 +140,7 @@ export const SAME_WORDS = `
   phone telephone mobile cell cellphone smartphone
   photo picture pic image screenshot photograph
   price cost
-  proposal proposed quote quotation offer suggestion
+  proposal quote quotation offer suggestion
   refund reimburse
   remove delete erase
   save store

@@ -104,7 +104,7 @@ function headingFit(terms, { heading }) {
   return 1 + terms.filter(({ term }) => named.includes(term)).length / Math.max(named.length, 2)
 }
 
-/** @param {string[]} shared The terms that a question and a passage both have. */
+/** @param {string[]} shared The terms that a question and a passage both have. @returns {keyof typeof LEAST_COVERAGE} */
 function evidence(shared) {
   if (shared.some(isAboutApp)) return 'partOfApp'
   return shared.filter((term) => !isOrdinary(term)).length > 1 ? 'severalWords' : 'oneWord'

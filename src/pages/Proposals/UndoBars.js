@@ -9,8 +9,11 @@ import { useTicking } from './useTicking'
 
 /** @import { Proposal } from '../../utils/proposals.js' */
 
-/** @param {{ proposal: Proposal, until: number, undoing?: boolean }} props */
-function UndoBar({ proposal, until, undoing }) {
+/** Five seconds is too short to tab past a list. @param {View | null} button */
+const takeFocus = (button) => button?.focus()
+
+/** @param {{ proposal: Proposal, until: number, undoing?: boolean, tapped: boolean }} props */
+function UndoBar({ proposal, until, undoing, tapped }) {
   const styles = useStyles()
   const client = useQueryClient()
   const seconds = useTicking((now) => Math.max(Math.ceil((until - now) / 1000), 0))
@@ -34,7 +37,11 @@ function UndoBar({ proposal, until, undoing }) {
         </Text>
       </View>
       {seconds > 0 && !undoing && (
-        <Touchable onPress={() => undo(client, proposal)} style={styles.undo}>
+        <Touchable
+          ref={tapped ? takeFocus : undefined}
+          onPress={() => undo(client, proposal)}
+          style={styles.undo}
+        >
           <Text variant="strong" tone="featureAccent">
             Undo
           </Text>
@@ -51,7 +58,11 @@ export function useUndoBars(proposals = []) {
   const bars = proposals.flatMap((proposal) => {
     const tap = taps[proposal.id]
     const until = undoEnds(proposal, tap)
-    return until ? <UndoBar key={proposal.id} proposal={proposal} until={until} undoing={tap?.undoing} /> : []
+    return until ? (
+      <UndoBar key={proposal.id} proposal={proposal} until={until} undoing={tap?.undoing} tapped={!!tap} />
+    ) : (
+      []
+    )
   })
   return bars.length ? bars : null
 }

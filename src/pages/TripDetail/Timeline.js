@@ -52,18 +52,22 @@ export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Line> | null} */ (null))
   // The last days cannot scroll to the top, so a chosen day stays chosen for as long as it is in view.
   const chosen = useRef(/** @type {number | null} */ (selected))
+  // A jump passes other days, which the list may report late.
+  const jumps = useRef(0)
 
   const goToDay = useCallback(
-    (/** @type {number} */ dayIndex) => {
+    async (/** @type {number} */ dayIndex) => {
       chosen.current = dayIndex
       setSelected(dayIndex)
-      list.current?.scrollToIndex({ index: headings[dayIndex], animated: false })
+      jumps.current += 1
+      await list.current?.scrollToIndex({ index: headings[dayIndex], animated: false })
+      jumps.current -= 1
     },
     [headings],
   )
 
   const followScroll = useCallback((/** @type {{ viewableItems: { item: Line }[] }} */ { viewableItems }) => {
-    if (!viewableItems.length) return
+    if (!viewableItems.length || jumps.current) return
     const inView = viewableItems.some(({ item }) => !item.entry && item.dayIndex === chosen.current)
     if (!inView) chosen.current = null
     setSelected(chosen.current ?? viewableItems[0].item.dayIndex)

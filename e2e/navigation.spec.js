@@ -1,0 +1,186 @@
+import { button, heading, shown } from './testing/app.js'
+import { expect, test } from './testing/fixtures.js'
+import { japan } from './testing/japan.js'
+import { setTextScale, SMALL_PHONE } from './testing/layout.js'
+import { inDays, segment } from './testing/people.js'
+import { propose } from './testing/proposals.js'
+
+const tab = (page, name) => page.getByRole('tab', { name })
+const title = (page, name) => page.getByRole('heading', { name, level: 1 })
+const back = (page) => page.getByRole('button', { name: 'Back', exact: true }).click()
+const topOf = async (locator) => (await locator.boundingBox()).y
+
+/** Presses Tab until it gets there, and fails if it stops on anything that cannot be seen. */
+async function tabTo(page, target) {
+  await expect(target).toBeVisible()
+  for (let presses = 0; presses < 60; presses++) {
+    await page.keyboard.press('Tab')
+    const focused = page.locator(':focus')
+    if (!(await focused.count())) continue
+    await expect(focused).toBeVisible()
+    if (await target.evaluate((element) => element === document.activeElement)) return
+  }
+  throw new Error('Tab never reached it')
+}
+
+test('a client gets about by keyboard, and the focus follows', async ({ device, advisor, client }) => {
+  const tripId = await advisor.addTrip(client, japan(3))
+  await propose(advisor, tripId)
+  const page = await device({ as: client })
+  const card = button(page, /Japan in blossom/)
+
+  await tabTo(page, card)
+  await expect(card).toHaveCSS('outline-style', 'solid')
+  await page.keyboard.press('Enter')
+  await expect(title(page, 'Japan in blossom')).toBeFocused()
+  const hotel = button(page, /Hotel Aoi.*Check in/)
+  await tabTo(page, hotel)
+  await page.keyboard.press('Space')
+  await expect(title(page, 'Hotel Aoi')).toBeFocused()
+  await tabTo(page, page.getByRole('button', { name: 'Back', exact: true }))
+  await page.keyboard.press('Enter')
+  await expect(hotel).toBeFocused()
+  await page.goBack()
+  await expect(card).toBeFocused()
+
+  await tabTo(page, tab(page, 'Account'))
+  await page.keyboard.press('Enter')
+  await expect(title(page, 'Account')).toBeFocused()
+  await tabTo(page, tab(page, 'Proposals'))
+  await page.keyboard.press('Space')
+  await expect(title(page, 'Proposals')).toBeFocused()
+
+  const decline = page.getByRole('button', { name: 'Decline', exact: true })
+  await tabTo(page, decline)
+  await page.keyboard.press('Enter')
+  await expect(page.getByLabel('Reason (optional)')).toBeFocused()
+  for (let presses = 0; presses < 5; presses++) {
+    await page.keyboard.press('Tab')
+    await expect(page.getByRole('dialog').locator(':focus')).toBeVisible()
+  }
+  await page.keyboard.press('Escape')
+  await expect(decline).toBeFocused()
+
+  await page.keyboard.press('Shift+Tab')
+  await page.keyboard.press('Enter')
+  await expect(button(page, 'Undo')).toBeFocused()
+})
+
+test('Tab follows a long timeline in order, down and back up', async ({ device, advisor, client }) => {
+  const numbers = [...Array(40).keys()]
+  const segments = numbers.map((n) => segment({ title: `Stop ${n}.`, at: `${inDays(10)} 10:${n + 10}` }))
+  const tripId = await advisor.addTrip(client, { segments })
+  const page = await device({ as: client, path: `/trips/${tripId}`, viewport: SMALL_PHONE })
+  await tabTo(page, button(page, 'Stop 0.'))
+  for (const [key, stops] of [
+    ['Tab', numbers.slice(1)],
+    ['Shift+Tab', numbers.slice(0, -1).reverse()],
+  ]) {
+    for (const stop of stops) {
+      await expect(button(page, `Stop ${stop}.`)).toBeAttached()
+      await page.keyboard.press(key)
+      await expect(button(page, `Stop ${stop}.`)).toBeFocused()
+    }
+  }
+})
+
+test('Back returns to the same spot in a list and a timeline, and Forward and reload to the same day', async ({
+  device,
+  advisor,
+  client,
+}) => {
+  for (const number of [1, 2, 3, 4, 5])
+    await advisor.addTrip(client, { title: `Weekend ${number}`, startDate: inDays(number) })
+  await advisor.addTrip(client, japan(9))
+  const page = await device({ as: client })
+  const card = button(page, /Japan in blossom/)
+  await card.scrollIntoViewIfNeeded()
+  const cardTop = await topOf(card)
+  await tab(page, 'Account').click()
+  await expect(title(page, 'Account')).toBeVisible()
+  await page.goBack()
+  await expect.poll(() => topOf(card)).toBe(cardTop)
+
+  await card.click()
+  await button(page, /^Go to/)
+    .nth(7)
+    .click()
+  const cruise = button(page, /15:00.*Inland Sea/)
+  await expect(cruise).toBeInViewport()
+  await cruise.click()
+  await expect(title(page, 'Inland Sea')).toBeVisible()
+  await page.goBack()
+  await expect(cruise).toBeInViewport()
+  await page.goBack()
+  await expect.poll(() => topOf(card)).toBe(cardTop)
+  await page.goForward()
+  await expect(cruise).toBeInViewport()
+  await page.reload()
+  await expect(cruise).toBeInViewport()
+})
+
+test('after a reload, the rail keeps its tab and Back leads the way that was taken', async ({
+  device,
+  advisor,
+  client,
+}) => {
+  const proposal = await propose(advisor, await advisor.addTrip(client, japan(3)))
+  const page = await device({ as: client, desk: true })
+  const expectTab = (name) => expect(tab(page, name)).toHaveAttribute('aria-selected', 'true')
+
+  await tab(page, 'Alerts').click()
+  await button(page, /Seven nights/).click()
+  await expect(title(page, 'Seven nights')).toBeVisible()
+  await page.reload()
+  await expect(title(page, 'Seven nights')).toBeVisible()
+  await expectTab('Alerts')
+  await back(page)
+  await expect(title(page, 'Alerts')).toBeVisible()
+  await expect(page).toHaveURL('/alerts')
+
+  await tab(page, 'Account').click()
+  await button(page, 'Widgets and watch').click()
+  await button(page, /^Support/).click()
+  await expect(page).toHaveURL('/support')
+  await page.reload()
+  await expectTab('Account')
+  await page.goBack()
+  await expect(title(page, 'Widgets and watch')).toBeVisible()
+  await page.goForward()
+  await expect(page).toHaveURL('/support')
+  await back(page)
+  await expect(title(page, 'Widgets and watch')).toBeVisible()
+
+  // A link has no way behind it, so its page's own tab stands in.
+  await page.goto(`/proposals/${proposal.id}`)
+  await expectTab('Proposals')
+  await back(page)
+  await expect(title(page, 'Proposals')).toBeVisible()
+})
+
+test('on a small phone at 200% text, the timeline has most of the screen and opens on today', async ({
+  device,
+  advisor,
+  client,
+}) => {
+  const tripId = await advisor.addTrip(client, japan(-3))
+  await propose(advisor, tripId)
+  const page = await device({ as: client, viewport: SMALL_PHONE })
+  await setTextScale(page, 2)
+  await page.goto(`/trips/${tripId}`)
+  const today = shown(page, /^Today/)
+  await expect(today).toBeInViewport()
+  expect(await topOf(today)).toBeLessThan(SMALL_PHONE.height / 2)
+  await expect(heading(page, 'Japan in blossom')).toBeInViewport()
+
+  await today.hover()
+  await page.mouse.wheel(0, -5000)
+  await expect(button(page, /Seven nights/)).toBeInViewport()
+})
+
+test('the app says Demo at every width', async ({ device, client }) => {
+  for (const desk of [false, true]) {
+    const page = await device({ as: client, desk })
+    await expect(page.getByText('Demo', { exact: true })).toBeInViewport()
+  }
+})

@@ -36,7 +36,7 @@ export const TO_TOKYO = {
   From: 'LHR',
   To: 'hnd',
   Departs: '7pm',
-  Arrives: '1750',
+  Arrives: '1750+1',
   Fare: '9,200',
 }
 export const DINNER = { Title: 'Sushi counter', 'Reservation date': typed(4), 'Reservation time': '19h30' }

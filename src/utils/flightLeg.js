@@ -2,8 +2,8 @@ import { holdsFlightCode, parseFlightCode, parseFlightField } from './flightRow.
 import { attempt, createReader, refuse, within } from './formReader.js'
 import { blankMoment, momentValues, readMoment, suggestDate } from './moments.js'
 import { amountToText, parseAmount } from './money.js'
-import { localDate, toMs } from './time.js'
-import { parseDate } from './typedDate.js'
+import { addDays, formatDate, localDate, toMs } from './time.js'
+import { parseDate, splitDayShift } from './typedDate.js'
 import { isBlank } from './typedText.js'
 
 /** @typedef {import('./formReader.js').Read} Read */
@@ -83,11 +83,23 @@ export function readLegTimes(read, leg, from) {
     from,
     zoneAt: () => placeOf(leg.origin)?.tz,
   })
-  const arrival = readMoment(within(read, 'arrival'), leg.arrival, {
-    from,
-    zoneAt: () => arrivalTz,
-    suggest: (time) => departure.instant && arrivalTz && suggestDate(departure.instant, time, arrivalTz),
-  })
+  const { time, days } = splitDayShift(leg.arrival.time)
+  const marked = days && departure.date && addDays(departure.date, days)
+  const arrival = readMoment(
+    within(read, 'arrival'),
+    { ...leg.arrival, time },
+    {
+      from,
+      zoneAt: () => arrivalTz,
+      suggest: (at) =>
+        marked || (departure.instant && arrivalTz && suggestDate(departure.instant, at, arrivalTz)),
+    },
+  )
+  if (marked && arrival.date && arrival.date !== marked) {
+    read('arrival.date', () =>
+      refuse(`“${leg.arrival.time}” is on ${formatDate(marked)}. Clear this date, or change the time.`),
+    )
+  }
   const duration =
     departure.instant && arrival.instant ? toMs(arrival.instant) - toMs(departure.instant) : undefined
   if (duration !== undefined && duration <= 0) {

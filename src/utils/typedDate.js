@@ -120,6 +120,13 @@ export function parseTime(text) {
   return `${pad(half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour)}:${minutes ?? '00'}`
 }
 
+/** Airlines write the next day's arrival as "17:50+1". @param {string} text @returns {{ time: string, days?: number }} */
+export function splitDayShift(text) {
+  const [, time, days] =
+    /^(.+?) ?\(?(\+ ?[1-3]|- ?1)(?: ?d(?:ays?)?)?\)?$/i.exec(plainText(text.normalize('NFKC'))) ?? []
+  return days ? { time, days: Number(days.replace(' ', '')) } : { time: text }
+}
+
 /** "7:30 pm", to catch a dinner typed as 7:30. @param {string} time */
 export function twelveHour(time) {
   const hour = Number(time.slice(0, 2))

@@ -48,6 +48,7 @@ create table public.line_commissions (
   advisor_id text not null references public.users on update cascade,
   amount numeric not null check (amount >= 0)
 );
+create index on public.line_commissions (advisor_id);
 
 alter table public.flight_rows add column invoice_id uuid references public.invoices;
 create index on public.flight_rows (invoice_id) where invoice_id is not null;

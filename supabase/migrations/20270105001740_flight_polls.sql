@@ -42,9 +42,12 @@ language sql stable set search_path = '' as $$
   left join public.flight_statuses live on live.flight_row_id = f.id
   left join private.flight_notes notes on notes.flight_row_id = f.id
   cross join private.poll_interval(least(f.departs_at, s.start_at), s.end_at, live.status, instant) every
-  where s.type = 'flight' and s.state = 'booked' and t.status <> 'cancelled' and every is not null
-    -- For the index: a day ahead, and the three days by which an estimate can be late.
-    and s.end_at > instant - interval '6 hours' and s.start_at <= instant + interval '96 hours'
+  -- As an array, since the planner expects far more rows and would scan every flight.
+  where t.status <> 'cancelled' and every is not null and s.id = any (array(
+    select id from public.segments
+    where type = 'flight' and state = 'booked'
+      -- A day ahead, and the three days by which an estimate can be late.
+      and end_at > instant - interval '6 hours' and start_at <= instant + interval '96 hours'))
 $$;
 
 create function private.due_flights(instant timestamptz)

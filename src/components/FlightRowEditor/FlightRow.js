@@ -41,7 +41,12 @@ function FlightTimes({ name, leg, from, near }) {
     <>
       <FieldRow>
         <TimeField name={`${name}.departure.time`} label={atPlace('Departs', leg.origin)} />
-        <TimeField name={`${name}.arrival.time`} label={atPlace('Arrives', leg.destination)} note={shift} />
+        <TimeField
+          arrival
+          name={`${name}.arrival.time`}
+          label={atPlace('Arrives', leg.destination)}
+          note={shift}
+        />
         <DateField
           name={`${name}.arrival.date`}
           label="Arrival date"

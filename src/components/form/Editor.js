@@ -9,7 +9,7 @@ import { count } from '../../utils/words.js'
 import { Button } from '../Button'
 import { Notice } from '../Notice'
 import { Screen } from '../Screen'
-import { space, useWide } from '../theme'
+import { space, useCramped, useWide } from '../theme'
 import { CancelAction } from './CancelAction'
 import { useSteadyClicks } from './focus'
 import { FormHost } from './FormHost'
@@ -47,7 +47,7 @@ const failure = (error) => ({
  * @property {() => Promise<Values>} [loadLatest] The way on from a stale edit.
  * @property {import('./CancelAction').CancelWording & { run: (values: Values) => Promise<Saved> }} [cancellation]
  * @property {(keyof Values)[]} [notTyping] Fields that may be left changed without a question.
- * @property {import('react').ReactNode} [warnings] Shown above the button that saves.
+ * @property {import('react').ReactNode} [warnings] Shown above the button that saves. In large text they scroll with the form.
  * @property {import('react').ReactNode} children
  */
 
@@ -68,6 +68,7 @@ export function Editor({
   ...page
 }) {
   const wide = useWide()
+  const cramped = useCramped()
   const [opened] = useState(open)
   const [fields] = useState(() => /** @type {import('./useFormField').Host['fields']} */ (new Map()))
   const [outcome, setOutcome] = useState(/** @type {Outcome | null} */ (null))
@@ -140,7 +141,7 @@ export function Editor({
             ]}
           >
             <View style={[{ gap: space.sm }, wide && { flex: 1, alignSelf: 'center' }]}>
-              {page.warnings}
+              {!cramped && page.warnings}
               {!!formError && <Notice>{formError}</Notice>}
               {faults > 0 && <Notice>{`${count(faults, 'field')} to check.`}</Notice>}
               {outcome && <Notice tone={outcome.tone}>{outcome.message}</Notice>}
@@ -164,6 +165,7 @@ export function Editor({
           <FormHost fields={fields} scrollRef={scrollRef} onSubmit={() => submit(form)}>
             <Screen {...page.screen} scrollRef={scrollRef} footer={footer}>
               {page.children}
+              {cramped && page.warnings}
               {cancellation && (
                 <View style={wide && { alignItems: 'flex-start' }}>
                   <CancelAction

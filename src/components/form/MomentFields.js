@@ -1,7 +1,7 @@
 import { useForm } from 'react-final-form'
 import { attempt } from '../../utils/formReader.js'
 import { formatDate, offsetLabel, zoneLabel } from '../../utils/time.js'
-import { dateToText, parseDate, parseTime, twelveHour } from '../../utils/typedDate.js'
+import { dateToText, parseDate, parseTime, splitDayShift, twelveHour } from '../../utils/typedDate.js'
 import { dotted } from '../../utils/words.js'
 import { ChoiceField } from './ChoiceField'
 import { LITERAL, TextField } from './TextField'
@@ -50,10 +50,11 @@ export function DateField({ name, label, from, near, suggestion, placeholder = '
   )
 }
 
-/** @param {{ name: string, label: string, note?: string, placeholder?: string }} props */
-export function TimeField({ name, label, note, placeholder = 'hh:mm' }) {
+/** An `arrival` may end in a day shift, such as "+1". @param {{ name: string, label: string, note?: string, placeholder?: string, arrival?: boolean }} props */
+export function TimeField({ name, label, note, arrival, placeholder = 'hh:mm' }) {
   const { text, change } = useTyped(name)
-  const time = attempt(() => parseTime(text))
+  const { time: clock, days } = arrival ? splitDayShift(text) : { time: text, days: undefined }
+  const time = attempt(() => parseTime(clock))
   const { inputProps, panel } = usePicker({ name, mode: 'time', value: time ?? '12:00', onPick: change })
   return (
     <>
@@ -66,7 +67,7 @@ export function TimeField({ name, label, note, placeholder = 'hh:mm' }) {
         autoCapitalize="none"
         placeholder={placeholder}
         hint={time && dotted(twelveHour(time), note)}
-        onLeave={() => time && change(time)}
+        onLeave={() => time && !days && change(time)}
       />
       {panel}
     </>

@@ -21,10 +21,12 @@ const controlOf = ({ target }) =>
 /** @param {Event} event */
 const holdFocus = (event) => controlOf(event) && event.preventDefault()
 
+const AS_A_CLICK_WOULD = { preventScroll: true, focusVisible: false }
+
 /** @param {Event} event */
 function moveFocus(event) {
   const control = controlOf(event)
-  if (control?.getAttribute('role') !== 'option') control?.focus({ preventScroll: true })
+  if (control?.getAttribute('role') !== 'option') control?.focus(AS_A_CLICK_WOULD)
 }
 
 /**

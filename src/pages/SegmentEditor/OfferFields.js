@@ -30,8 +30,7 @@ export function DraftCard({ values: { draftId, newDraftId }, context }) {
         <TextField
           name="draftTitle"
           label="Name the proposal"
-          placeholder="Optional"
-          hint="Left empty, it takes this segment’s title."
+          placeholder="If left empty, this segment’s title"
         />
       )}
       <Text variant="small">Your client sees nothing until you send it.</Text>

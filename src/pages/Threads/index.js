@@ -3,10 +3,11 @@ import { useMemo } from 'react'
 import { View } from 'react-native'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
+import { useRoomy } from '../../components/form/useRoomy'
 import { Freshness } from '../../components/Freshness'
 import { QueryState } from '../../components/QueryState'
 import { Heading, Screen } from '../../components/Screen'
-import { makeStyles, useWide } from '../../components/theme'
+import { makeStyles } from '../../components/theme'
 import { useThreads } from '../../stores/chat'
 import { useClients } from '../../stores/clients'
 import { useNow } from '../../stores/clock'
@@ -23,7 +24,7 @@ export default function Threads({ navigation }) {
   const styles = useStyles()
   const threads = useThreads()
   const clients = useClients()
-  const wide = useWide()
+  const wide = useRoomy()
   const online = useOnline()
   const now = useNow()
   const [openId, setOpenId] = useParam('open')

@@ -17,6 +17,8 @@ config.resolver.blockList = [
 const DEMO = join(__dirname, 'src/api/demo.js')
 const resolveRequest = config.resolver.resolveRequest
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (name === '@supabase/auth-js')
+    return { type: 'sourceFile', filePath: join(__dirname, 'src/api/noSupabaseAuth.js') }
   const found = (resolveRequest ?? context.resolveRequest)(context, name, platform)
   const isRelease = !context.dev && !process.env.DEMO_BUILD
   return isRelease && found.filePath === DEMO

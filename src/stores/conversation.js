@@ -1,5 +1,6 @@
 import { keepPreviousData, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useMemo, useState } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 import { downloadImage, fetchMessages, markRead } from '../api/chat'
 import { imageUri, saveImage } from '../api/imageFiles'
 import { mergeMessages, seenByOther, unreadFor } from '../utils/chat.js'
@@ -40,7 +41,7 @@ export function useConversation(thread, inView) {
   const { id: userId, role } = useAccount().user
   const queryClient = useQueryClient()
   const online = useOnline()
-  const { unsent, stalled, unreadable } = useOutbox()
+  const { unsent, saving, stalled, unreadable } = useOutbox(useShallow((outbox) => outbox))
   const threadId = thread?.id
   const { query, messages, earlier } = useMessages(threadId)
 
@@ -62,17 +63,18 @@ export function useConversation(thread, inView) {
   }, [unread, inView, online, lastSeq, read])
 
   const seenSeq = thread ? seenByOther(thread, role) : 0
-  const lines = useMemo(
-    () =>
-      chatLines({
-        messages,
-        unsent: unsent.filter((message) => (message.threadId ?? threadId) === threadId),
-        userId,
-        seenSeq,
-        stalled: stalled || !online,
-      }),
-    [messages, unsent, threadId, userId, seenSeq, stalled, online],
-  )
+  const lines = useMemo(() => {
+    /** @param {import('../utils/chat.js').Unsent} message */
+    const isHere = (message) => (message.threadId ?? threadId) === threadId
+    return chatLines({
+      messages,
+      unsent: unsent.filter(isHere),
+      saving: saving.filter(isHere),
+      userId,
+      seenSeq,
+      stalled: stalled || !online,
+    })
+  }, [messages, unsent, saving, threadId, userId, seenSeq, stalled, online])
   return { query, lines, earlier, unreadable }
 }
 

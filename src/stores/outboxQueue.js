@@ -7,9 +7,13 @@ import { outboxRecords } from './outboxRecords'
 
 /** @import { ImageFile, Unsent } from '../utils/chat.js' */
 
-/** `stalled` while the last attempt did not get through, and `unreadable` while the device's store fails. */
+/**
+ * `saving` is on its way to the device, and shown meanwhile. `stalled` while the last attempt did not get
+ * through, and `unreadable` while the device's store fails.
+ */
 export const useOutbox = create(() => ({
   unsent: /** @type {Unsent[]} */ ([]),
+  saving: /** @type {Unsent[]} */ ([]),
   stalled: false,
   unreadable: false,
 }))
@@ -31,6 +35,15 @@ const endOfQueue = () => Math.max(Date.now(), (held().at(-1)?.queuedAt ?? 0) + 1
 function notSaved(cause) {
   const message = 'Not sent: this device could not save the message. Free some storage, then try again.'
   throw new AppError('refused', message, { cause })
+}
+
+/** @template T @param {Pick<Unsent, 'id' | 'threadId' | 'body'>} message @param {Promise<T>} stored */
+function showUntil(message, stored) {
+  const shown = { ...message, image: null, queuedAt: Date.now() }
+  useOutbox.setState(({ saving }) => ({ saving: [...saving, shown] }))
+  return stored.finally(() =>
+    useOutbox.setState(({ saving }) => ({ saving: saving.filter((other) => other !== shown) })),
+  )
 }
 
 /**
@@ -70,8 +83,8 @@ export function openQueue(uid, onOtherTab) {
     reload,
 
     /** @param {Pick<Unsent, 'id' | 'threadId' | 'body'>} message @param {ImageFile} [file] @returns {Promise<boolean | undefined>} Whether it is stored. */
-    add: (message, file) =>
-      inTurn(async () => {
+    add(message, file) {
+      const stored = inTurn(async () => {
         if (held().some(({ id }) => id === message.id)) return true
         const image = file ? { type: file.type, width: file.width, height: file.height } : null
         const unsent = { ...message, image, queuedAt: endOfQueue() }
@@ -79,7 +92,10 @@ export function openQueue(uid, onOtherTab) {
         await store(unsent).catch(notSaved)
         changed([...held(), unsent])
         return !closed
-      }),
+      })
+      // A photo is drawn from its file, so it has to wait.
+      return file ? stored : showUntil(message, stored)
+    },
 
     /** If that cannot be stored, the message stays queued on the device and is tried again.
      * @param {Unsent} unsent @param {string} failure */

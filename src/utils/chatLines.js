@@ -19,13 +19,16 @@ import { foldForSearch } from './words.js'
 
 /**
  * The thread, then what waits in the outbox.
- * @param {{ messages: Message[], unsent: Unsent[], userId: string, seenSeq: number, stalled: boolean }} state
+ * @param {{ messages: Message[], unsent: Unsent[], saving?: Unsent[], userId: string, seenSeq: number,
+ *   stalled: boolean }} state
  * @returns {Line[]} Oldest first.
  */
-export function chatLines({ messages, unsent, userId, seenSeq, stalled }) {
+export function chatLines({ messages, unsent, saving = [], userId, seenSeq, stalled }) {
   const own = messages.filter(({ senderId }) => senderId === userId)
   const lastRead = own.findLast(({ seq }) => seq <= seenSeq)
-  const sentIds = new Set(own.map(({ id }) => id))
+  const listed = new Set(own.map(({ id }) => id))
+  /** @param {Unsent} message */
+  const isNew = ({ id }) => !listed.has(id) && listed.add(id)
   let latest = 0
   /** @param {string | number} instant */
   const inOrder = (instant) => (latest = Math.max(latest, toMs(instant)))
@@ -50,11 +53,12 @@ export function chatLines({ messages, unsent, userId, seenSeq, stalled }) {
     mine: true,
     image: message.image && { ...message.image, path: null },
     at: inOrder(message.queuedAt),
-    status: message.failure ? 'failed' : stalled ? 'queued' : 'sending',
+    // "Queued" promises that it is on the device.
+    status: message.failure ? 'failed' : stalled && !saving.includes(message) ? 'queued' : 'sending',
     unsent: message,
   })
 
-  return [...messages.map(sentLine), ...unsent.filter(({ id }) => !sentIds.has(id)).map(unsentLine)]
+  return [...messages.map(sentLine), ...[...unsent, ...saving].filter(isNew).map(unsentLine)]
 }
 
 /** Chat belongs to no place, so it is the one thing shown on the device's own clock. @param {number} instant */

@@ -25,6 +25,20 @@ const zones = [
   { target: ['./src', './supabase/functions', './App.js', './index.js'], from: './local' },
 ]
 
+// Hermes or React Native lacks each of these, or differs, though the types and a browser accept it.
+const BROWSER_ONLY = ['window', 'document', 'navigator', 'location', 'localStorage', 'crypto', 'Intl']
+const NOT_IN_HERMES = ['toSorted', 'groupBy', 'fromAsync', 'resolvedOptions']
+const ON_A_PHONE = {
+  'no-restricted-globals': [
+    'error',
+    ...BROWSER_ONLY.map((name) => ({ name, message: 'Give this module a .web.js twin.' })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...NOT_IN_HERMES.map((property) => ({ property, message: 'Do not rely on it in Hermes.' })),
+  ],
+}
+
 const TESTS = ['**/*.test.js', '**/testing/**']
 
 export default defineConfig([
@@ -46,6 +60,7 @@ export default defineConfig([
     files: ['src/api/**', 'src/utils/**'],
     rules: { 'no-restricted-imports': ['error', 'react'] },
   },
+  { files: ['src/**'], ignores: ['**/*.web.js', ...TESTS], rules: ON_A_PHONE },
   { files: ['src/utils/**'], rules: { 'import/extensions': ['error', 'ignorePackages'] } },
   { files: ['src/**/*.test.js', 'src/**/testing/**'], languageOptions: { globals: globals.jest } },
 ])

@@ -1,5 +1,6 @@
 import { authError } from './authErrors'
 import * as firebase from './firebase'
+import { inTime, REQUEST_TIMEOUT } from './replyErrors'
 import { settings } from './settings'
 
 const { auth } = firebase
@@ -16,10 +17,26 @@ const restored = new Promise((resolve) => watchUser(resolve))
 
 export const currentUid = () => auth.currentUser?.uid ?? null
 
-export async function idToken() {
+/** @param {boolean} renewed */
+async function readToken(renewed) {
   await restored
-  return auth.currentUser && classified(firebase.getIdToken(auth.currentUser))
+  const user = auth.currentUser
+  return user && inTime(classified(firebase.getIdToken(user, renewed)), REQUEST_TIMEOUT)
 }
+
+export const idToken = () => readToken(false)
+
+/** @type {Promise<boolean> | undefined} */
+let renewing
+
+/**
+ * For a token that the server has refused. Firebase judges its age by the device's clock, so after that
+ * is set back it would offer an expired one for hours. Resolves to whether there is a new one.
+ */
+export const renewToken = () =>
+  (renewing ??= readToken(true)
+    .then(Boolean)
+    .finally(() => (renewing = undefined)))
 
 /** @param {string} email @param {string} password */
 export const signInWithPassword = (email, password) =>

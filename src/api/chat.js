@@ -2,7 +2,7 @@ import axios from 'axios'
 import { AppError } from '../utils/errors.js'
 import { MINUTE } from '../utils/time.js'
 import { call, supabase } from './database'
-import { replyError } from './replyErrors'
+import { inTime, replyError } from './replyErrors'
 
 /** @import { Message, Thread, Unsent } from '../utils/chat.js' */
 
@@ -44,15 +44,8 @@ function storageError({ status = 0, statusCode, message = '' }) {
 
 /** @param {string} senderId @param {string} messageId @param {Uint8Array<ArrayBuffer>} bytes @param {string} contentType */
 export async function uploadImage(senderId, messageId, bytes, contentType) {
-  /** @type {ReturnType<typeof setTimeout> | undefined} */
-  let timer
-  // The client has no timeout for an upload. One that is given up on may still finish.
-  /** @type {Promise<never>} */
-  const timeout = new Promise(
-    (_, reject) => (timer = setTimeout(() => reject(replyError(0)), TRANSFER_TIMEOUT)),
-  )
   const upload = bucket().upload(`${senderId}/${messageId}`, bytes, { contentType })
-  const { error } = await Promise.race([upload, timeout]).finally(() => clearTimeout(timer))
+  const { error } = await inTime(upload, TRANSFER_TIMEOUT)
   const failure = error && storageError(error)
   const uploadedBefore = failure?.status === 409
   if (failure && !uploadedBefore) throw failure

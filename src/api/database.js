@@ -1,5 +1,5 @@
 import { createClient } from '@supabase/supabase-js'
-import { idToken } from './auth'
+import { idToken, renewToken } from './auth'
 import { fromWire, toWire } from './naming'
 import { replyError, REQUEST_TIMEOUT } from './replyErrors'
 import { settings } from './settings'
@@ -16,7 +16,10 @@ export const supabase = createClient(settings.supabaseUrl, settings.supabaseAnon
  * @returns {Promise<Result>}
  */
 export async function call(name, args = {}) {
-  const { data, error, status } = await supabase.rpc(name, toWire(args))
+  const send = () => supabase.rpc(name, toWire(args))
+  let reply = await send()
+  if (reply.status === 401 && (await renewToken())) reply = await send()
+  const { data, error, status } = reply
   if (error) throw replyError(status, error)
   return /** @type {Result} */ (fromWire(data))
 }

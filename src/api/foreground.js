@@ -5,3 +5,14 @@ export function watchForeground(listener) {
   const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener())
   return () => subscription.remove()
 }
+
+export const isInBackground = () => AppState.currentState === 'background'
+
+/** @returns {Promise<void>} */
+export const nextForeground = () =>
+  new Promise((resolve) => {
+    const stop = watchForeground(() => {
+      stop()
+      resolve()
+    })
+  })

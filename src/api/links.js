@@ -16,7 +16,7 @@ export function openInside(url) {
 }
 
 /** Calls back with each sign-in link that opens the app. @param {(link: string) => void} listener */
-export async function watchSignInLinks(listener) {
+export function watchSignInLinks(listener) {
   /** @param {string | null} url */
   const offer = (url) => {
     const link = url && signInLinkIn(url)
@@ -24,7 +24,8 @@ export async function watchSignInLinks(listener) {
     return link
   }
   Linking.addEventListener('url', ({ url }) => offer(url) || openInside(url))
-  offer(await Linking.getInitialURL())
+  // Nothing may wait for this: woken with no screen, Android answers only once the app is opened.
+  Linking.getInitialURL().then(offer)
 }
 
 /** The address that opened the app. */

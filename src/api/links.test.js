@@ -3,7 +3,7 @@ import { forgetPlace, openingUrl, openInside, watchSignInLinks, watchUrls } from
 
 test('a link that arrives before the navigator opens with it, once, and later ones go straight to it', async () => {
   Linking.getInitialURL.mockResolvedValue(null)
-  await watchSignInLinks(() => {})
+  watchSignInLinks(() => {})
   const [, announce] = Linking.addEventListener.mock.calls.at(-1)
   announce({ url: 'itinerary://trips/japan' })
 

@@ -1,7 +1,7 @@
 import { signInLinkIn } from '../utils/signInLink.js'
 
 /** @param {(link: string) => void} listener */
-export async function watchSignInLinks(listener) {
+export function watchSignInLinks(listener) {
   const link = signInLinkIn(location.href)
   if (!link) return
   // The code must not stay in the address bar or the history.

@@ -1,3 +1,4 @@
+import { idToken } from './auth'
 import { supabase } from './database'
 import { newId } from './ids'
 import { fromWire } from './naming'
@@ -18,11 +19,15 @@ export function watchRows({ table, column, value, onConnect, onRow }) {
   let stopped = false
 
   async function join() {
-    // Joining before the token is set would listen as nobody.
-    await supabase.realtime.setAuth().catch(() => {})
+    // A channel keeps the token that it joins with, so with none, or the last person's, it would hear nothing.
+    const token = await idToken().catch(() => null)
+    if (stopped) return
+    if (!token) return joinLater()
+    await supabase.realtime.setAuth(token)
     if (stopped) return
     channel = supabase
-      .channel(`${table}:${newId()}`)
+      // Without `wait`, the server confirms before it is listening, and what changes meanwhile is missed.
+      .channel(`${table}:${newId()}`, { config: { postgres_changes_options: { wait: true } } })
       .on(
         'postgres_changes',
         { event: '*', schema: 'public', table, filter: `${column}=eq.${value}` },
@@ -33,8 +38,12 @@ export function watchRows({ table, column, value, onConnect, onRow }) {
       .subscribe((status) => {
         if (status === 'SUBSCRIBED') onConnect()
         // The library rejoins after a dropped socket, but not after the server closes over an expired token.
-        if (status === 'CLOSED' && !stopped) retry = setTimeout(join, RETRY_AFTER)
+        if (status === 'CLOSED' && !stopped) joinLater()
       })
+  }
+
+  function joinLater() {
+    retry = setTimeout(join, RETRY_AFTER)
   }
 
   join()

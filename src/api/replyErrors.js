@@ -24,3 +24,11 @@ export function replyError(status, { message, hint, code } = {}) {
   }
   return Object.assign(new Error(`The server answered ${status}`), { status, code })
 }
+
+/** Gives up waiting for work that has no timeout of its own. It may still finish.
+ * @template T @param {Promise<T>} work @param {number} limit @returns {Promise<T>} */
+export const inTime = (work, limit) =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(replyError(0)), limit)
+    work.then(resolve, reject).finally(() => clearTimeout(timer))
+  })

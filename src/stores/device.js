@@ -1,8 +1,10 @@
 import { reportError } from '../api/crashReports'
 import * as deviceStore from '../api/deviceStore'
+import { isInBackground } from '../api/foreground'
 
 // What is kept on the device: JSON records, each stamped with the version of its format.
 const FORMAT = 1
+const READ_AGAIN_AFTER = 1000
 
 /** @type {Promise<unknown>} */
 let lastChange = Promise.resolve()
@@ -14,11 +16,27 @@ function inTurn(change) {
   return result
 }
 
+/**
+ * iOS can start the app before the phone's first unlock, when nothing can be read. To carry on would
+ * pass for a sign-out, and empty the widgets and the watch.
+ * @returns {ReturnType<typeof deviceStore.readAll>}
+ */
+async function readOnceUnlocked() {
+  for (;;) {
+    try {
+      return await deviceStore.readAll()
+    } catch (error) {
+      if (!isInBackground()) return (reportError(error), [])
+      await new Promise((resolve) => setTimeout(resolve, READ_AGAIN_AFTER))
+    }
+  }
+}
+
 /** A damaged record is left out, and the next sync replaces it. @returns {Promise<Map<string, unknown>>} */
 export async function readRecords() {
   await lastChange
   const records = new Map()
-  for (const [key, text] of await deviceStore.readAll().catch((error) => (reportError(error), []))) {
+  for (const [key, text] of await readOnceUnlocked()) {
     try {
       const { format, value } = JSON.parse(text)
       if (format === FORMAT) records.set(key, value)

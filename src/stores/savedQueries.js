@@ -46,15 +46,24 @@ export function keepQueriesSaved(queryClient, uid, records) {
   }
   useSaves.setState(restored, true)
 
-  return queryClient.getQueryCache().subscribe((event) => {
-    const { queryKey, queryHash, state } = event.query
+  /** @param {import('@tanstack/react-query').Query} query */
+  function save({ queryHash, state }) {
+    writeRecord(prefix + queryHash, { data: state.data, updatedAt: state.dataUpdatedAt }).then(
+      () => useSaves.setState({ [queryHash]: true }),
+      () => useSaves.setState({ [queryHash]: false }),
+    )
+  }
+
+  const cache = queryClient.getQueryCache()
+  return cache.subscribe((event) => {
+    const { queryKey, queryHash } = event.query
     if (!SAVED.includes(queryKey[0])) return
     if (event.type === 'removed') removeRecords((key) => key === prefix + queryHash).catch(reportError)
-    if (event.type === 'updated' && event.action.type === 'success') {
-      writeRecord(prefix + queryHash, { data: state.data, updatedAt: state.dataUpdatedAt }).then(
-        () => useSaves.setState({ [queryHash]: true }),
-        () => useSaves.setState({ [queryHash]: false }),
-      )
-    }
+    if (event.type !== 'updated' || event.action.type !== 'success') return
+    save(event.query)
+    if (queryKey[0] !== 'trips') return
+    // An unchanged trip is never fetched again, so each catch-up retries what a full device refused.
+    for (const other of cache.getAll())
+      if (other !== event.query && useSaves.getState()[other.queryHash] === false) save(other)
   })
 }

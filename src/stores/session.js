@@ -3,6 +3,7 @@ import * as auth from '../api/auth'
 import { UNKNOWN_ACCOUNT } from '../api/authErrors'
 import { reportError } from '../api/crashReports'
 import { askToKeep } from '../api/deviceStore'
+import { isInBackground, nextForeground } from '../api/foreground'
 import { forgetPlace, watchSignInLinks } from '../api/links'
 import { fetchAccount } from '../api/people'
 import { invalid } from '../utils/errors.js'
@@ -69,8 +70,8 @@ async function refreshAccount() {
   const uid = signedInUid()
   const account = await fetchAccount()
   if (account) noteAccount(account)
-  // The advisor has moved the account to another address.
-  else if (uid && uid === signedInUid()) await signOut()
+  // The advisor has moved the account to another address. A request with no token gets this answer too.
+  else if (uid === signedInUid() && uid === auth.currentUid()) await signOut()
 }
 
 /** @param {Account} account @param {Map<string, unknown>} records */
@@ -107,20 +108,32 @@ async function close({ keepUnsent } = {}) {
   ).catch(reportError)
 }
 
-/** Reads the role of whoever Firebase has signed in, and opens their session. */
-export async function enter() {
+/** @param {string | null} uid */
+async function admit(uid) {
   const [account, records] = await Promise.all([fetchAccount(), readRecords()])
+  if (uid !== auth.currentUid()) return
   if (!account) {
     await auth.signOut()
     throw invalid(UNKNOWN_ACCOUNT, 'email')
   }
   const { id } = account.user
-  if (id !== auth.currentUid() || id === signedInUid()) return
+  if (id !== uid || id === signedInUid()) return
   close()
   removeRecords((key) => !key.startsWith(`${id}/`)).catch(reportError)
   open(account, records)
   noteAccount(account)
   askToKeep()
+}
+
+/** @type {Map<string | null, Promise<void>>} */
+const entering = new Map()
+
+/** Reads the role of whoever Firebase has signed in, and opens their session. */
+export function enter() {
+  const uid = auth.currentUid()
+  const entry = entering.get(uid) ?? admit(uid).finally(() => entering.delete(uid))
+  entering.set(uid, entry)
+  return entry
 }
 
 export async function signOut() {
@@ -133,10 +146,8 @@ export async function signOut() {
  * @param {import('./services').Service[]} sessionServices */
 export async function startSession(sessionServices) {
   services = sessionServices
-  const [records] = await Promise.all([
-    readRecords(),
-    watchSignInLinks((signInLink) => useSession.setState({ signInLink })),
-  ])
+  watchSignInLinks((signInLink) => useSession.setState({ signInLink }))
+  const records = await readRecords()
   const account = /** @type {Account | undefined} */ (records.get('account'))
   if (account) {
     open(account, records)
@@ -144,12 +155,13 @@ export async function startSession(sessionServices) {
   }
   let first = true
   auth.watchUser(async (uid) => {
-    const resuming = first
+    // Started in the background, Firebase may have found the keychain locked. Saved trips are not given up on that.
+    const doubtful = first && !uid && account && isInBackground()
     first = false
+    if (doubtful) uid = await nextForeground().then(auth.currentUid)
     if (uid !== signedInUid()) {
       await close({ keepUnsent: true })
-      // Later sign-ins call `enter` themselves, to show its errors.
-      if (uid && resuming) await enter().catch(reportError)
+      if (uid) await enter().catch(reportError)
     }
     useSession.setState({ started: true })
   })

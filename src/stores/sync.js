@@ -9,6 +9,10 @@ import { dropOldItineraries, noteTrip, refreshItinerary, tripsQuery } from './tr
 const CHECK_EVERY = 5 * MINUTE
 const RETRY_AFTER = 10_000
 
+/** A phone that a push has woken sleeps again once the catch-up ends, so one failure must not end it.
+ * @param {Promise<unknown>[]} work */
+const allEnded = (work) => Promise.allSettled(work).then(() => Promise.all(work))
+
 /**
  * Keeps the cache current. One catch-up serves start, reconnection and return to the app; live events
  * only make a change arrive sooner.
@@ -21,15 +25,28 @@ export function startSync(client, user, refreshAccount) {
   let running = null
   let again = false
   let stopped = false
+  let faults = 0
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer
 
+  /** The list alone decides, or one long trip on a poor signal would flip the flag at every try. */
+  async function fetchList() {
+    try {
+      const trips = await client.fetchQuery({ ...tripsQuery, staleTime: 0 })
+      if (!stopped) useConnection.setState({ reachable: true })
+      return trips
+    } catch (error) {
+      // With another try waiting, this one may only have been cut off as the phone slept or changed network.
+      if (!stopped && !again) useConnection.setState({ reachable: kindOf(error) !== 'offline' })
+      throw error
+    }
+  }
+
   async function refreshTrips() {
-    const trips = await client.fetchQuery({ ...tripsQuery, staleTime: 0 })
+    const trips = await fetchList()
     if (stopped) return
-    useConnection.setState({ reachable: true })
     dropOldItineraries(client, user, trips)
-    await Promise.all(trips.map((trip) => refreshItinerary(client, user, trip)))
+    await allEnded(trips.map((trip) => refreshItinerary(client, user, trip)))
   }
 
   /** @param {number} delay */
@@ -38,20 +55,25 @@ export function startSync(client, user, refreshAccount) {
     if (!stopped) timer = setTimeout(catchUp, delay)
   }
 
-  /** @param {unknown} error */
+  function succeeded() {
+    faults = 0
+    schedule(CHECK_EVERY)
+  }
+
+  /** A signal is looked for steadily. A server that is failing is asked less and less often. @param {unknown} error */
   function failed(error) {
-    if (!stopped && kindOf(error) === 'offline') useConnection.setState({ reachable: false })
-    schedule(RETRY_AFTER)
+    schedule(kindOf(error) === 'offline' ? RETRY_AFTER : Math.min(RETRY_AFTER * 2 ** faults++, CHECK_EVERY))
   }
 
   async function run() {
     do {
       again = false
+      clearTimeout(timer)
       const others = client.invalidateQueries(
         { predicate: ({ queryKey }) => queryKey[0] !== 'trips' && queryKey[0] !== 'itinerary' },
         { cancelRefetch: false },
       )
-      await Promise.all([refreshTrips(), refreshAccount(), others]).then(() => schedule(CHECK_EVERY), failed)
+      await allEnded([refreshTrips(), refreshAccount(), others]).then(succeeded, failed)
     } while (again && !stopped)
     running = null
   }

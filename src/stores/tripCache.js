@@ -13,10 +13,16 @@ export const tripsQuery = queryOptions({ queryKey: ['trips'], queryFn: fetchTrip
 export const itineraryQuery = (tripId) =>
   queryOptions({
     queryKey: ['itinerary', tripId],
-    queryFn: async ({ client }) => {
-      const itinerary = await fetchItinerary(tripId)
-      noteTrip(client, itinerary)
-      return itinerary
+    queryFn: async ({ client, queryKey }) => {
+      /** @returns {Itinerary | undefined} */
+      const held = () => client.getQueryData(queryKey)
+      const before = held()
+      const fetched = await fetchItinerary(tripId)
+      const saved = held()
+      // A save's reply may have overtaken this one.
+      if (saved && saved !== before && saved.revision > fetched.revision) return saved
+      noteTrip(client, fetched)
+      return fetched
     },
   })
 

@@ -7,6 +7,8 @@ export { randomUUID as newId } from 'node:crypto'
 export const { settings, token, user, folder } = JSON.parse(process.argv[2])
 
 export const idToken = async () => token
+export const renewToken = async () => false
+export const isInBackground = () => false
 export const reportError = (error) => error.kind ?? console.error(error)
 export const watchForeground = () => () => {}
 

@@ -1,0 +1,193 @@
+// The real app on a phone with no network, from what an earlier run saved. Jest runs this as iOS and as Android.
+import { Buffer } from 'node:buffer'
+import { readdirSync } from 'node:fs'
+import { launch, savedPhone, settle } from '../stores/testing/phone'
+import { webOnlyIn } from '../stores/testing/webOnly'
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = (height) => () => ({ x: 0, y: 0, width: 390, height })
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    // Tall enough for every row to be drawn.
+    measureParentSize: size(20_000),
+    measureFirstChildLayout: size(20_000),
+    measureItemLayout: size(100),
+  }
+})
+
+// The first run compiles React Native and every page.
+jest.setTimeout(600_000)
+
+const RELEASES = readdirSync('fixtures').filter((name) => /^\d/.test(name))
+
+let library
+let complaints
+
+beforeEach(() => {
+  complaints = []
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      // React Navigation's own use of it.
+      if (!/^InteractionManager has been deprecated/.test(parts[0])) complaints.push(parts.join(' '))
+    })
+})
+afterEach(async () => {
+  await library?.cleanup()
+  library = undefined
+  jest.clearAllTimers()
+  jest.restoreAllMocks()
+})
+
+async function openApp(phone) {
+  await launch(phone)
+  library = require('@testing-library/react-native/pure')
+  const { createElement } = require('react')
+  await library.render(createElement(require('../../App').default))
+  await library.act(settle)
+}
+
+const textOf = (node) => (typeof node === 'string' ? node : (node?.children ?? []).map(textOf).join(''))
+
+/** The text of the page in front, after following a link to it. */
+async function visit(path) {
+  await library.act(async () => require('../api/links').openInside(`itinerary://${path}`))
+  await library.act(settle)
+  const { faults } = global.phone
+  const problems = [...faults, ...complaints, ...new Set(webOnlyIn(library.screen.root))]
+  expect({ path, problems }).toEqual({ path, problems: [] })
+  return library.screen.queryAllByText(/./).map(textOf).join('\n')
+}
+
+/** What each route's address needs, and some saved text that it must then show. */
+function expectations(phone) {
+  const { user, advisor } = phone.saved.account
+  const trip = phone.query('itinerary', phone.query('trips').find(({ title }) => /Japan/.test(title)).id)
+  const flight = trip.segments.find((segment) => segment.flight?.status)
+  const dataUnder = (root) =>
+    Object.entries(phone.saved).flatMap(([key, { data }]) =>
+      key.includes(`/query/["${root}"`) ? [data] : [],
+    )
+  const invoice = dataUnder('invoices').find((data) => data.id && data.lines)
+  const [messages] = dataUnder('messages')
+  const proposal = dataUnder('proposals').find((data) => data.pages)?.pages[0].proposals[0]
+  const [alert] = phone.query('alerts', 'newest').alerts
+  const chat = [messages.at(-1).body, 'Written in the air', 'Queued']
+  const client = phone.query('clients')?.find(({ id }) => id === trip.clientId)
+  return {
+    trip,
+    params: {
+      tripId: trip.id,
+      segmentId: flight.id,
+      invoiceId: invoice.id,
+      threadId: messages[0].threadId,
+      proposalId: proposal?.id ?? trip.id,
+      clientId: trip.clientId,
+    },
+    shown: {
+      Trips: [trip.title, 'Offline'],
+      Home: [trip.title, client?.name],
+      Proposals: [proposal?.title],
+      Invoices: [invoice.clientName],
+      Chat: [advisor?.name, ...chat],
+      Thread: chat,
+      Threads: [client?.name],
+      Alerts: [alert?.text],
+      AlertList: [alert?.text],
+      Account: [user.email],
+      TripDetail: trip.segments.map(({ title }) => title).slice(0, 3),
+      SegmentDetail: [flight.confirmationNo, flight.flight.status.gate],
+      Checkout: [invoice.tripTitle],
+      PaymentMethods: ['4242'],
+      WidgetsAndWatch: [phone.snapshot.nextUp[0]?.title],
+    },
+  }
+}
+
+describe.each(RELEASES)('on a device saved by release %s', (release) => {
+  test.each(['client', 'advisor'])('every page of the %s opens', async (role) => {
+    const phone = savedPhone(release, role)
+    const { trip, params, shown } = expectations(phone)
+    await openApp(phone)
+    const { tabs, stack } = require('./pages').pagesFor(role)
+
+    const seen = new Set()
+    for (const { name, path } of [...tabs, ...stack]) {
+      const text = await visit(path.replace(/:(\w+)\??/g, (_, param) => params[param]))
+      const missing = (shown[name] ?? []).filter((part) => part !== undefined && !text.includes(part))
+      expect({ name, missing }).toEqual({ name, missing: [] })
+      expect({ name, isNew: !seen.has(text) || name === 'Thread' }).toEqual({ name, isNew: true })
+      seen.add(text)
+    }
+
+    for (const segment of new Map(trip.segments.map((one) => [one.type, one])).values()) {
+      expect(await visit(`trips/${trip.id}/segments/${segment.id}`)).toContain(
+        segment.confirmationNo ?? segment.title,
+      )
+      if (role === 'advisor') await visit(`trips/${trip.id}/edit/${segment.id}`)
+    }
+  })
+
+  test('an advisor’s proposals, which no device saves, open with a server', async () => {
+    const { proposals } = savedPhone(release, 'client').query('proposals', 'list', {}).pages[0]
+    const draft = { ...proposals[0], id: 'draft', title: 'Not sent yet', state: 'draft', expiresAt: null }
+    const all = [draft, ...proposals].map((one) => ({ ...one, readAt: new Date().toISOString() }))
+    const phone = savedPhone(release, 'advisor')
+    const noReply = phone.server
+    phone.server = (name, args) =>
+      ({
+        list_proposals: { proposals: all, next: null },
+        get_proposal: all.find(({ id }) => id === args.proposal_id),
+      })[name] ?? noReply()
+    await openApp(phone)
+    expect(await visit('proposals')).toContain(draft.title)
+    for (const { id, title } of all) expect(await visit(`proposals/${id}`)).toContain(title)
+  })
+
+  test('with no screen, a client’s records, queued messages and snapshot open whole', async () => {
+    const phone = savedPhone(release, 'client')
+    phone.appState = 'background'
+    await launch(phone)
+    const { session } = require('../stores/session').useSession.getState()
+    expect(session.account).toEqual(phone.saved.account)
+    for (const [key, { data }] of Object.entries(phone.saved)) {
+      const [, hash] = key.split('/query/')
+      if (hash) expect(session.queryClient.getQueryData(JSON.parse(hash))).toEqual(data)
+    }
+    expect(phone.widget).toBe(phone.snapshot.nextUp[0].title)
+    expect(require('../utils/snapshotReader.js').readSnapshot(JSON.stringify(phone.snapshot))).toEqual(
+      phone.snapshot,
+    )
+
+    const sent = []
+    phone.server = (name, body) => {
+      if (name === phone.images[0].image) return (sent.push(Buffer.from(body).toString('base64')), {})
+      if (name !== 'send_message') throw new TypeError('Network request failed')
+      sent.push(body.message.body)
+      return { ...body.message, seq: 1, sent_at: new Date().toISOString() }
+    }
+    phone.change('network', { type: 'wifi', isConnected: true })
+    await settle()
+    expect(sent).toEqual(['Written in the air', phone.images[0].base64, ''])
+    expect(phone.faults).toEqual([])
+  })
+})
+
+test('signed out, the app asks for a sign-in', async () => {
+  const phone = Object.assign(savedPhone(RELEASES[0], 'client'), { uid: null, rows: new Map() })
+  await openApp(phone)
+  expect(await visit('')).toContain('Sign in')
+})
+
+test('these tests would notice what a browser forgives', async () => {
+  await launch(savedPhone(RELEASES[0], 'client'))
+  library = require('@testing-library/react-native/pure')
+  const { createElement } = require('react')
+  const { View } = require('react-native')
+  for (const bare of [0, 'text'])
+    await expect(library.render(createElement(View, null, bare))).rejects.toThrow('within a <Text>')
+
+  const style = { position: 'fixed', height: '100vh', whiteSpace: 'pre' }
+  await library.render(createElement(View, { style, role: 'listbox', inert: true }, createElement('div')))
+  expect(webOnlyIn(library.screen.root)).toHaveLength(6)
+})

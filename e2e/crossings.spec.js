@@ -82,6 +82,9 @@ test('cancelling a trip warns of its open proposal, which then says so', async (
   await save(page, 'Cancel trip')
   await expect(shown(phone, 'This trip has been cancelled.')).toBeVisible()
   await expect(button(phone, /^Approve/)).toHaveCount(0)
+
+  await page.goto(`/trips/${tripId}/edit`)
+  await expect(shown(page, /This trip is cancelled, so/)).toBeVisible()
 })
 
 test('the advisor’s open lists follow a moved draft and a new address', async ({

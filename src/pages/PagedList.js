@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useEffect, useState } from 'react'
 import { Button } from '../components/Button'
 import { Freshness } from '../components/Freshness'
+import { ListCell } from '../components/ListCell'
 import { Notice } from '../components/Notice'
 import { Loading, QueryState } from '../components/QueryState'
 import { Column } from '../components/Screen'
@@ -45,6 +46,7 @@ export function PagedList({ query, items, render, typeOf, header, empty }) {
       <FlashList
         data={items}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         getItemType={typeOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

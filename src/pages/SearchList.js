@@ -5,6 +5,7 @@ import { Button } from '../components/Button'
 import { EmptyState } from '../components/EmptyState'
 import { Icon } from '../components/Icon'
 import { Input } from '../components/Input'
+import { ListCell } from '../components/ListCell'
 import { Column } from '../components/Screen'
 import { space, useCramped } from '../components/theme'
 
@@ -44,6 +45,7 @@ export function SearchList({ label, sought, items, search, keyOf, render, empty,
       <FlashList
         key={cramped ? undefined : text}
         data={found}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -44,12 +44,14 @@ const useStyles = makeStyles(({ colors }) => ({
   option: {
     minHeight: TOUCH,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
   highlighted: { backgroundColor: tint(colors.accent) },
-  title: { minWidth: 36, maxWidth: '70%' },
-  detail: { flex: 1 },
+  title: { minWidth: 36, flexShrink: 1 },
+  detail: { flexShrink: 1 },
 }))

@@ -55,7 +55,7 @@ export default function Checkout({ route, navigation }) {
           {isVoid && <Notice tone="muted">This invoice is void. There is nothing to pay on it.</Notice>}
           {!!warning && <Notice tone="warning">{warning}</Notice>}
           {!!warning && voidAction}
-          {isVoid && isAdvisor && !invoice.tripCancelled && (
+          {isVoid && isAdvisor && (
             <Button
               kind="secondary"
               label="New invoice"

@@ -22,13 +22,19 @@ import { NEW_DRAFT } from './wording'
 /** @import { SegmentValues } from '../../utils/segmentForm.js' */
 /** @import { Itinerary, Segment } from '../../utils/types.js' */
 
-/** @param {{ onBack: () => void }} props */
-const Frozen = ({ onBack }) => (
+/** @param {Itinerary} trip @param {Segment | undefined} segment */
+function whyFrozen({ status, openProposals = [] }, segment) {
+  if (status === 'cancelled') return 'This trip is cancelled, so it can no longer be changed.'
+  if (segment?.state === 'cancelled') return 'This booking is cancelled, so it can no longer be changed.'
+  const isDraft = openProposals.some(({ id, state }) => id === segment?.proposalId && state === 'draft')
+  if (segment?.state !== 'proposed' || isDraft) return null
+  return 'This is part of a sent proposal, so it cannot be changed. Open the proposal to withdraw it or copy it to a new draft.'
+}
+
+/** @param {{ reason: string, onBack: () => void }} props */
+const Frozen = ({ reason, onBack }) => (
   <Screen onBack={onBack}>
-    <EmptyState
-      icon={Lock}
-      message="This is part of a sent proposal, so it cannot be changed. Open the proposal to withdraw it or copy it to a new draft."
-    />
+    <EmptyState icon={Lock} message={reason} />
   </Screen>
 )
 
@@ -70,11 +76,9 @@ function SegmentForm({ itinerary, segment, date, proposalId, reload, onClose }) 
     })
   }
 
-  // Judged once: if it is sent while this is open, the save is refused and the typing stays.
-  const [frozen] = useState(
-    segment?.state === 'proposed' && !context.drafts.some(({ id }) => id === segment.proposalId),
-  )
-  if (frozen) return <Frozen onBack={onClose} />
+  // Judged once: if it is sent or cancelled while this is open, the save is refused and the typing stays.
+  const [frozen] = useState(() => whyFrozen(itinerary, segment))
+  if (frozen) return <Frozen reason={frozen} onBack={onClose} />
 
   return (
     <Editor

@@ -4,6 +4,7 @@ import { Dialog } from '../../../components/Dialog'
 import { Notice } from '../../../components/Notice'
 import { Loading } from '../../../components/QueryState'
 import { Text } from '../../../components/Text'
+import { useCramped } from '../../../components/theme'
 import { useNow } from '../../../stores/clock'
 import { usePaymentMethods, useStartPayment } from '../../../stores/payments'
 import { messageOf } from '../../../utils/errors.js'
@@ -23,6 +24,7 @@ import { MethodChoice } from './MethodChoice'
 /** @param {import('./index').WaysProps} props */
 export function ClientWays({ invoice, payments, children }) {
   const now = useNow()
+  const cramped = useCramped()
   const saved = usePaymentMethods()
   const start = useStartPayment(payments)
   const part = useTypedAmount(invoice)
@@ -52,6 +54,15 @@ export function ClientWays({ invoice, payments, children }) {
   const problem = start.error ? messageOf(start.error) : failure
   const advice =
     offersCheckout && !start.error ? ' You can try this card or another at the secure checkout.' : ''
+  const limit = !!ceiling && (
+    <Notice tone="muted">
+      {method?.kind === 'mandate' ? 'A direct debit' : 'A card'} takes{' '}
+      {invoice.currency === 'EUR' ? 'up to' : 'about'} {written(ceiling)} at a time, so{' '}
+      {suggested === ceiling ? 'the rest follows in another payment.' : 'to use one, pay part of it first.'}
+    </Notice>
+  )
+  // Beside the button whose amount it explains, where there is room.
+  const explainsButton = !isPart && suggested !== balance && !problem && !cramped
   return children({
     ways: (
       <>
@@ -65,15 +76,7 @@ export function ClientWays({ invoice, payments, children }) {
             onSaves={setSaves}
           />
         )}
-        {!!ceiling && (
-          <Notice tone="muted">
-            {method?.kind === 'mandate' ? 'A direct debit' : 'A card'} takes{' '}
-            {invoice.currency === 'EUR' ? 'up to' : 'about'} {written(ceiling)} at a time, so{' '}
-            {suggested === ceiling
-              ? 'the rest follows in another payment.'
-              : 'to use one, pay part of it first.'}
-          </Notice>
-        )}
+        {!explainsButton && limit}
         {/* It stands between a part payment and the next, so that a stray tap cannot pay the rest. */}
         {!!start.paidPart && (
           <Dialog title={`${written(start.paidPart)} paid`} onClose={start.reset}>
@@ -86,6 +89,7 @@ export function ClientWays({ invoice, payments, children }) {
     footer: (
       <>
         {!!problem && !start.busy && <Notice>{problem + advice}</Notice>}
+        {explainsButton && limit}
         {isPart && <AmountInput typed={part} />}
         <OnlineButton
           label={amount ? `Pay ${written(amount)}` : 'Pay'}

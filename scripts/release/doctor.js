@@ -20,7 +20,8 @@ function readOptions() {
 const results = await examine(productionVariables(), readOptions())
 for (const { subject, faults, notes } of results) {
   console.log(`${faults.length ? 'FAULT' : notes.length ? 'note ' : 'ok   '}  ${subject}`)
-  for (const line of [...faults, ...notes]) console.log(`         ${line}`)
+  for (const fault of faults) console.log(`         ✗ ${fault}`)
+  for (const note of notes) console.log(`         · ${note}`)
 }
 const count = results.flatMap(({ faults }) => faults).length
 console.log(count ? `\nFaults to fix: ${count}. See docs/deployment.md.` : '\nNo faults found.')

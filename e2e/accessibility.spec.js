@@ -57,6 +57,7 @@ async function fillAgency(stack) {
   const advisor = await newAdvisor(stack, ADVISOR)
   const client = await advisor.addClient(CLIENT)
   const plan = japan(1)
+  plan.segments[2].confirmationNo = 'AOI55120GARDENSUITE20270105X'
   const tripId = await advisor.addTrip(client, { ...plan, title: TRIP })
   const [flight, transfer, hotel] = plan.segments.map(({ id }) => id)
   const lines = [{ description: 'Planning fee', amount: '128450.50', commission: '9120' }]

@@ -21,7 +21,7 @@ export function Freshness({ online, saved, updatedAt, now }) {
   return (
     <View style={{ flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: space.sm - 2 }}>
       <Icon icon={failed ? TriangleAlert : online ? Check : CloudOff} size={15} tone={tone} />
-      <Text variant="small" tone={tone} style={{ flexShrink: 1 }}>
+      <Text variant="small" tone={tone} maxFontSizeMultiplier={1.5} style={{ flexShrink: 1 }}>
         {dotted(state, `Last updated ${timeAgo(updatedAt, now)}`)}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { useId, useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { Text } from './Text'
-import { makeStyles, radius, space, textSize, TOUCH, useTheme } from './theme'
+import { makeStyles, radius, space, textSize, TOUCH, useTextScale, useTheme } from './theme'
 
 /**
  * @typedef {Omit<import('react-native').TextInputProps, 'style'> & {
@@ -15,6 +15,7 @@ export function Input({ label, labelHidden, error, hint, before, after, style, o
   const styles = useStyles()
   const { colors } = useTheme()
   const [focused, setFocused] = useState(false)
+  const scale = useTextScale()
   const noteId = useId()
   const note = error || hint
   return (
@@ -30,7 +31,7 @@ export function Input({ label, labelHidden, error, hint, before, after, style, o
           aria-label={label}
           {...{ 'aria-invalid': !!error, 'aria-describedby': note ? noteId : undefined }}
           placeholderTextColor={colors.muted}
-          style={[styles.input, rest.multiline && styles.multiline]}
+          style={[styles.input, rest.multiline && [styles.multiline, { minHeight: 24 + 72 * scale }]]}
           onFocus={(event) => {
             setFocused(true)
             onFocus?.(event)
@@ -80,5 +81,5 @@ const useStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  multiline: { paddingVertical: space.md, textAlignVertical: 'top' },
 }))

@@ -8,6 +8,9 @@ import { makeStyles, PAGE_WIDTH, space, TOUCH } from './theme'
 /** @typedef {import('react').ReactNode} Node */
 /** @typedef {{ title?: string, eyebrow?: string, subtitle?: string }} HeadingProps */
 
+/** Whether a title would take more than two lines of a phone at full size. @param {string} [title] */
+export const isLong = (title = '') => title.length > 36
+
 /** The page's centred column. @param {{ width?: keyof typeof PAGE_WIDTH, style?: import('./theme').Style, children: Node }} props */
 export function Column({ width = 'narrow', style, children }) {
   return <View style={[useStyles().column, { maxWidth: PAGE_WIDTH[width] }, style]}>{children}</View>
@@ -20,7 +23,7 @@ export function Heading({ title, eyebrow, subtitle, aside }) {
     <View style={styles.heading}>
       <View style={styles.titles}>
         {!!eyebrow && <Text variant="eyebrow">{eyebrow}</Text>}
-        <Text variant="title" level={1}>
+        <Text variant="title" size={isLong(title) ? 26 : undefined} level={1}>
           {title}
         </Text>
         {!!subtitle && <Text variant="small">{subtitle}</Text>}

@@ -28,6 +28,8 @@ const variants = StyleSheet.create({
     letterSpacing: 1.3,
     textTransform: 'uppercase',
   },
+  // A browser would otherwise keep a long word whole, and push what is beside it off the screen.
+  breaks: { minWidth: 0 },
   figures: { fontVariant: ['tabular-nums'] },
 })
 
@@ -62,7 +64,7 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={most}
-      style={[variants[variant], resized, figures && variants.figures, { color }, style]}
+      style={[variants.breaks, variants[variant], resized, figures && variants.figures, { color }, style]}
       {...rest}
     />
   )

@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 import { Chip } from '../../components/Chip'
 import { Icon } from '../../components/Icon'
+import { isLong } from '../../components/Screen'
 import { SEGMENT_ICONS } from '../../components/segmentIcons'
 import { Text } from '../../components/Text'
 import { makeStyles, radius, space, useCramped, useTextScale } from '../../components/theme'
@@ -29,6 +30,7 @@ export const EntryRow = memo(
     const live = tripCancelled ? null : describeFlightStatus(segment)
     const quiet = kind === 'stay' || state === 'cancelled'
     const icon = kind === 'end' && segment.flight ? PlaneLanding : SEGMENT_ICONS[segment.type]
+    const chipBelow = cramped || isLong(title)
     const clock = (
       <Text
         variant="strong"
@@ -52,11 +54,11 @@ export const EntryRow = memo(
         </View>
         <View style={styles.words}>
           {cramped && !!time && clock}
-          <View style={cramped ? styles.stacked : styles.titleRow}>
+          <View style={chipBelow ? styles.stacked : styles.titleRow}>
             <Text
               variant={quiet ? 'body' : 'strong'}
               tone={quiet ? 'muted' : 'text'}
-              style={[cramped ? styles.stackedTitle : styles.title, state === 'cancelled' && styles.struck]}
+              style={[chipBelow ? styles.stackedTitle : styles.title, state === 'cancelled' && styles.struck]}
             >
               {title}
             </Text>

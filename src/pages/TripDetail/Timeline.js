@@ -12,10 +12,13 @@ import { EntryRow } from './EntryRow'
 
 /** @typedef {{ key: string, dayIndex: number, day: Day, entry?: Entry }} Line A day's heading, or one of its entries. */
 
-/** @param {Day[]} days */
-function linesOf(days) {
+// The header is a line, since the list holds its place when a line above grows, but not when its own header does.
+const HEADER = 'header'
+
+/** @param {Day[]} days @param {boolean} withHeader */
+function linesOf(days, withHeader) {
   /** @type {Line[]} */
-  const lines = []
+  const lines = withHeader ? [{ key: HEADER, dayIndex: 0, day: days[0] }] : []
   const headings = days.map((day, dayIndex) => {
     const heading = lines.push({ key: `${dayIndex} ${day.date}`, dayIndex, day }) - 1
     for (const entry of day.entries) {
@@ -29,7 +32,7 @@ function linesOf(days) {
 /** @param {Line} line */
 const keyOf = (line) => line.key
 /** @param {Line} line */
-const typeOf = (line) => line.entry?.kind ?? 'day'
+const typeOf = (line) => (line.key === HEADER ? HEADER : (line.entry?.kind ?? 'day'))
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 30 }
 const LIST_PADDING = { paddingBottom: space.xl }
@@ -41,13 +44,14 @@ const LIST_PADDING = { paddingBottom: space.xl }
  */
 export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
   const days = useMemo(() => buildTimeline(trip), [trip])
-  const { lines, headings } = useMemo(() => linesOf(days), [days])
+  const withHeader = !!header
+  const { lines, headings } = useMemo(() => linesOf(days, withHeader), [days, withHeader])
   const today = useMemo(() => findToday(days, now, trip.destinationTz), [days, now, trip.destinationTz])
   const todayIndex = today.isToday ? today.index : -1
   const [selected, setSelected] = useState(() =>
     Math.min(Number(recall(place) ?? today.index), days.length - 1),
   )
-  const [openingLine] = useState(headings[selected])
+  const [openingLine] = useState(selected && headings[selected])
   useEffect(() => remember(place, selected), [place, selected])
   const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Line> | null} */ (null))
   // The last days cannot scroll to the top, so a chosen day stays chosen for as long as it is in view.
@@ -74,23 +78,26 @@ export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
   }, [])
 
   const renderLine = useCallback(
-    (/** @type {{ item: Line }} */ { item: { day, dayIndex, entry } }) => (
-      <Column>
-        {entry ? (
-          <EntryRow
-            entry={entry}
-            dayTz={day.tz}
-            first={entry === day.entries[0]}
-            last={entry === day.entries[day.entries.length - 1]}
-            tripCancelled={trip.status === 'cancelled'}
-            onOpen={onOpen}
-          />
-        ) : (
-          <DayHeading day={day} trip={trip} isToday={dayIndex === todayIndex} onAdd={onAdd} />
-        )}
-      </Column>
-    ),
-    [onAdd, onOpen, todayIndex, trip],
+    (/** @type {{ item: Line }} */ { item: { key, day, dayIndex, entry } }) =>
+      key === HEADER ? (
+        (header ?? null)
+      ) : (
+        <Column>
+          {entry ? (
+            <EntryRow
+              entry={entry}
+              dayTz={day.tz}
+              first={entry === day.entries[0]}
+              last={entry === day.entries[day.entries.length - 1]}
+              tripCancelled={trip.status === 'cancelled'}
+              onOpen={onOpen}
+            />
+          ) : (
+            <DayHeading day={day} trip={trip} isToday={dayIndex === todayIndex} onAdd={onAdd} />
+          )}
+        </Column>
+      ),
+    [header, onAdd, onOpen, todayIndex, trip],
   )
 
   return (
@@ -104,7 +111,6 @@ export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
       <FlashList
         ref={list}
         data={lines}
-        ListHeaderComponent={header}
         renderItem={renderLine}
         keyExtractor={keyOf}
         getItemType={typeOf}

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native'
 import { Notice } from '../../components/Notice'
-import { Column, Heading } from '../../components/Screen'
+import { Column, Heading, isLong } from '../../components/Screen'
 import { Text } from '../../components/Text'
 import { space, useTextScale } from '../../components/theme'
 import { NO_TIME, timeWhereYouLand } from '../../utils/nextUp.js'
@@ -11,12 +11,11 @@ import { TripProposalsNote } from './TripProposalsNote'
 
 /** @typedef {{ trip: import('../../utils/types.js').Itinerary, clientName?: string, now: number }} Props */
 
-const LONG_TITLE = 36
 const ROOMY_HEIGHT = 740
 
 /** Whether the whole heading can stay in view and still leave most of the screen to the timeline. @param {string} [title] */
-export const useRoomForHeading = (title = '') =>
-  useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT && title.length <= LONG_TITLE
+export const useRoomForHeading = (title) =>
+  useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT && !isLong(title)
 
 /** @param {Props} props */
 function datesAndTime({ trip, now }) {
@@ -57,7 +56,7 @@ export function TripHeading(props) {
 export function TripTitle({ trip: { title } }) {
   return (
     <Column>
-      <Text variant="title" size={26} level={1} numberOfLines={title.length > LONG_TITLE ? 1 : 2}>
+      <Text variant="title" size={26} level={1} numberOfLines={isLong(title) ? 1 : 2}>
         {title}
       </Text>
     </Column>
@@ -69,7 +68,7 @@ export function TripSummary(props) {
   const { trip, clientName } = props
   return (
     <Column style={{ gap: space.sm, paddingTop: space.md }}>
-      {trip.title.length > LONG_TITLE && <Text variant="strong">{trip.title}</Text>}
+      {isLong(trip.title) && <Text variant="strong">{trip.title}</Text>}
       <Text variant="small">{dotted(clientName, datesAndTime(props))}</Text>
       <Notes trip={trip} />
     </Column>

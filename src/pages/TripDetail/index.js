@@ -53,10 +53,12 @@ export default function TripDetail({ route, navigation }) {
   const editable = isAdvisor && trip.status !== 'cancelled'
   const about = { trip, now, clientName: clients.data?.find(({ id }) => id === trip.clientId)?.name }
   const age = (!isAdvisor || !online) && <Freshness online={online} now={now} {...freshness} />
+  // That the times may be old is worth its room on any screen.
+  const pinned = roomy || !online || freshness.saved === false
   const summary = roomy ? undefined : (
     <>
       <TripSummary {...about} />
-      {age && <Column style={{ alignItems: 'flex-start', paddingTop: space.sm }}>{age}</Column>}
+      {age && !pinned && <Column style={{ alignItems: 'flex-start', paddingTop: space.sm }}>{age}</Column>}
     </>
   )
   return (
@@ -92,10 +94,10 @@ export default function TripDetail({ route, navigation }) {
         </>
       }
       footer={
-        (editable || (roomy && age)) && (
+        (editable || (pinned && age)) && (
           <>
             {editable && <Button label="Add segment" icon={Plus} onPress={() => addSegment(undefined)} />}
-            {roomy && age}
+            {pinned && age}
           </>
         )
       }

@@ -34,7 +34,7 @@ export function NextUpCard({ segment, now, onPress }) {
         <View style={[styles.body, driver && (cramped ? styles.aboveCall : styles.besideCall)]}>
           {!cramped && <Icon icon={SEGMENT_ICONS[segment.type]} size={24} tone="onFeature" />}
           <View style={styles.words}>
-            <Text variant="heading" tone="onFeature">
+            <Text variant="heading" tone="onFeature" numberOfLines={3}>
               {segment.title}
             </Text>
             <Text variant="small" tone="onFeature" style={styles.summary}>

@@ -1,6 +1,7 @@
 import Luggage from 'lucide-react-native/icons/luggage'
 import { useMemo } from 'react'
 import { View } from 'react-native'
+import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { Freshness } from '../../components/Freshness'
 import { QueryState } from '../../components/QueryState'
@@ -59,7 +60,9 @@ export default function Trips({ navigation }) {
     <Screen eyebrow={greeting(new Date(now).getHours())} title="Trips" width="wide">
       {!trips.data && <QueryState query={trips} />}
       {trips.data?.length === 0 && (
-        <EmptyState icon={Luggage} message="No trips yet — your advisor will add them here." />
+        <EmptyState icon={Luggage} message="No trips yet — your advisor will add them here.">
+          <Button kind="secondary" label="Message your advisor" onPress={() => navigation.navigate('Chat')} />
+        </EmptyState>
       )}
       {next && (
         <NextUpCard

@@ -1,5 +1,6 @@
 import { Linking } from 'react-native'
 import { signInLinkIn } from '../utils/signInLink.js'
+import { watchForeground } from './foreground'
 
 // When the app was started with no screen, a link can arrive before there is a navigator to hear of it.
 /** @type {string | null} */
@@ -17,15 +18,20 @@ export function openInside(url) {
 
 /** Calls back with each sign-in link that opens the app. @param {(link: string) => void} listener */
 export function watchSignInLinks(listener) {
+  const offered = new Set()
   /** @param {string | null} url */
   const offer = (url) => {
+    offered.add(url)
     const link = url && signInLinkIn(url)
     if (link) listener(link)
     return link
   }
   Linking.addEventListener('url', ({ url }) => offer(url) || openInside(url))
   // Nothing may wait for this: woken with no screen, Android answers only once the app is opened.
-  Linking.getInitialURL().then(offer)
+  const offerOpening = () => Linking.getInitialURL().then((url) => offered.has(url) || offer(url))
+  offerOpening()
+  // Android can give a running app a new screen, and announces no link that opens one.
+  watchForeground(offerOpening)
 }
 
 /** The address that opened the app. */

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native'
+import { AppState, Linking } from 'react-native'
 import { forgetPlace, openingUrl, openInside, watchSignInLinks, watchUrls } from './links'
 
 test('a link that arrives before the navigator opens with it, once, and later ones go straight to it', async () => {
@@ -18,4 +18,15 @@ test('a link that arrives before the navigator opens with it, once, and later on
   openInside('itinerary://trips/japan')
   forgetPlace()
   expect(await openingUrl()).toBe(null)
+})
+
+test('a sign-in link that opens a new screen of the running app is offered, once', async () => {
+  const link = 'https://trips.example.com/sign-in?mode=signIn&oobCode=code&apiKey=key'
+  const listener = jest.fn()
+  Linking.getInitialURL.mockResolvedValue(null)
+  watchSignInLinks(listener)
+  const [, announce] = AppState.addEventListener.mock.calls.at(-1)
+  Linking.getInitialURL.mockResolvedValue(link)
+  for (let times = 0; times < 2; times++) await announce('active')
+  expect(listener.mock.calls).toEqual([[link]])
 })

@@ -173,6 +173,33 @@ describe.each(RELEASES)('on a device saved by release %s', (release) => {
   })
 })
 
+test('a message shows before it is stored, and as queued only once it is', async () => {
+  const phone = savedPhone(RELEASES.at(-1), 'client')
+  await openApp(phone)
+  await visit('chat')
+  const { screen, fireEvent, act } = library
+  const store = require('@react-native-async-storage/async-storage')
+  const { multiSet } = store
+  store.multiSet = (pairs) => new Promise((resolve) => setTimeout(resolve, 500)).then(() => multiSet(pairs))
+
+  await fireEvent.changeText(screen.getByLabelText('Message'), 'We have landed')
+  await fireEvent.press(screen.getByRole('button', { name: 'Send' }))
+  expect(textOf(screen.root)).toContain('We have landedSending')
+  await act(settle)
+  expect(textOf(screen.root)).toContain('We have landedQueued')
+  expect(screen.getAllByText('We have landed')).toHaveLength(1)
+})
+
+test('a date is picked on the phone’s wheels', async () => {
+  await openApp(savedPhone(RELEASES.at(-1), 'advisor'))
+  await visit('edit/trip')
+  const { screen, fireEvent } = library
+  const field = screen.getByLabelText(/^First day/)
+  await fireEvent(field, 'focus')
+  await fireEvent.press(screen.getByRole('button', { name: 'Done' }))
+  expect(field.props.value).toMatch(/\d{4}/)
+})
+
 test('signed out, the app asks for a sign-in', async () => {
   const phone = Object.assign(savedPhone(RELEASES[0], 'client'), { uid: null, rows: new Map() })
   await openApp(phone)

@@ -95,7 +95,8 @@ const socketOf = (phone) =>
   }
 
 export function install(phone) {
-  const { AppState, Linking, Platform } = require('react-native')
+  const { AppState, Linking, NativeModules, Platform } = require('react-native')
+  NativeModules.RNDatePicker = { addListener() {}, removeListeners() {} }
   Object.defineProperty(AppState, 'currentState', { get: () => phone.appState })
   AppState.addEventListener = (_change, listener) => ({ remove: follow(phone.listeners.appState, listener) })
   // Android holds the answer until the app has a screen.

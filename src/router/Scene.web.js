@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
-import { sortRows } from './sortRows'
+import { sortRows } from './sortRows.web'
 
 /** Returns how to stop waiting. @param {HTMLElement} page */
 function focusHeading(page) {

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
 import { useEffect, useMemo } from 'react'
-import { Platform, View } from 'react-native'
+import { View } from 'react-native'
 import { demo } from '../api/demo'
 import { forgetAll } from '../api/tabMemory'
 import { useTheme, useWide } from '../components/theme'
@@ -24,9 +24,6 @@ const Tabs = createBottomTabNavigator()
 
 // Without `flex`, a browser would scroll the whole document and not the page's own list.
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } }
-
-// In a browser a detached page has no height, so its list would lose its place. Scene hides it instead.
-const DETACH = Platform.OS !== 'web'
 
 /** @type {import('@react-navigation/native').DocumentTitleOptions} */
 const DOCUMENT_TITLE = {
@@ -63,7 +60,6 @@ export function SignedIn({ role }) {
       onStateChange={noteWay}
     >
       <Stack.Navigator
-        detachInactiveScreens={DETACH}
         screenOptions={STACK_OPTIONS}
         screenLayout={({ route, children }) => (
           <WhenFirstFocused>{route.name === 'Tabs' ? children : <Scene>{children}</Scene>}</WhenFirstFocused>
@@ -85,7 +81,6 @@ export function SignedIn({ role }) {
         <Stack.Screen name="Tabs">
           {() => (
             <Tabs.Navigator
-              detachInactiveScreens={DETACH}
               backBehavior="history"
               screenLayout={({ children }) => <Scene>{children}</Scene>}
               screenOptions={{ headerShown: false }}

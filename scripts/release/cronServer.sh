@@ -9,26 +9,8 @@ if [ "$(id -u)" != 0 ] || ! command -v apt-get >/dev/null; then
   exit 1
 fi
 
-root=${XDG_CACHE_HOME:-$HOME/.cache}/itinerary/postgres-trixie
-
-install_server() {
-  export DEBIAN_FRONTEND=noninteractive
-  apt-get -o DPkg::Lock::Timeout=600 update
-  apt-get -o DPkg::Lock::Timeout=600 install --yes --no-install-recommends debootstrap debian-archive-keyring
-  local mirror proxy=''
-  mirror=$(apt-get indextargets --format '$(REPO_URI)' 'Label: Debian' | sed -n 1p)
-  eval "$(apt-config shell proxy Acquire::http::Proxy)"
-  [ -z "$proxy" ] || export http_proxy=$proxy
-
-  rm -rf --one-file-system "$root"
-  mkdir -p "$root/etc/postgresql-common/createcluster.d"
-  echo 'create_main_cluster = false' >"$root/etc/postgresql-common/createcluster.d/none.conf"
-  unshare --mount debootstrap --variant=minbase --include=postgresql-17-cron trixie "$root" "$mirror"
-  rm -f "$root"/var/cache/apt/archives/*.deb
-  touch "$root/installed"
-}
-
-[ -e "$root/installed" ] || install_server >&2
+source "$(dirname "$0")/../trixie.sh"
+root=$(trixie_root postgres postgresql-17-cron)
 [ $# -gt 0 ] || exit 0
 
 server='

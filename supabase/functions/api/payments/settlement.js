@@ -1,4 +1,5 @@
 import { asServer } from '../database.js'
+import { isUuid } from '../ids.js'
 import { createMollie, KeyRefusal, MollieRefusal } from './mollie.js'
 import { readMandate, readPayment } from './readings.js'
 
@@ -21,8 +22,6 @@ import { readMandate, readPayment } from './readings.js'
  * @property {'send' | 'look' | 'give_up' | 'none'} step
  */
 
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i
-
 /** Allows for Mollie's clock being behind the database's. */
 const CLOCK_MARGIN = 10 * 60_000
 
@@ -42,8 +41,7 @@ export function createSettlement(env) {
       : undefined)
 
   /** @param {unknown} id @returns {Promise<Attempt | null>} */
-  const attemptOf = async (id) =>
-    UUID.test(String(id)) ? rpc('get_payment_attempt', { payment_id: id }) : null
+  const attemptOf = async (id) => (isUuid(id) ? rpc('get_payment_attempt', { payment_id: id }) : null)
 
   /** @param {Attempt} attempt */
   async function syncMethods({ customer }) {

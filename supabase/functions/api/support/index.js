@@ -2,20 +2,19 @@ import { Hono } from 'hono'
 import { requireCaller } from '../caller.js'
 import { asServer } from '../database.js'
 import { Refusal } from '../http.js'
+import { isUuid } from '../ids.js'
 import { compose, quotePassages } from './answer.js'
 import { createModel } from './model.js'
 import { findPassages } from './search.js'
 
 /** @import { AiAnswer } from '../../../../src/utils/support.js' */
 
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i
-
 /** The question's length is checked by the database. @param {string} body @returns {{ id: string, question: string }} */
 function readRequest(body) {
   try {
     const { id, question } = JSON.parse(body)
     // Postgres cannot hold a NUL or half a surrogate pair.
-    if (typeof id === 'string' && UUID.test(id)) return { id, question: question.replace(/[\0\p{Cs}]/gu, '') }
+    if (isUuid(id)) return { id, question: question.replace(/[\0\p{Cs}]/gu, '') }
   } catch {}
   throw new Refusal(400, 'Send a UUID as the id and the question as text, in JSON.')
 }

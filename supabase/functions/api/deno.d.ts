@@ -5,4 +5,4 @@ declare const Deno: {
 }
 
 /** Supabase's runtime has this, and plain Deno does not. */
-declare var EdgeRuntime: { waitUntil(work: Promise<unknown>): void } | undefined
+declare var EdgeRuntime: { waitUntil(work: Promise<unknown>): void } | undefined // eslint-disable-line no-var

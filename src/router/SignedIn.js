@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
 import { useEffect, useMemo } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { demo } from '../api/demo'
 import { forgetAll } from '../api/tabMemory'
 import { useTheme, useWide } from '../components/theme'
@@ -22,8 +22,13 @@ import { WhenFirstFocused } from './WhenFirstFocused'
 const Stack = createStackNavigator()
 const Tabs = createBottomTabNavigator()
 
-// Without `flex`, a browser would scroll the whole document and not the page's own list.
-const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } }
+const STACK_OPTIONS = {
+  headerShown: false,
+  // Without `flex`, a browser would scroll the whole document and not the page's own list.
+  cardStyle: { flex: 1 },
+  // In a browser a detached page has no height, so its list would lose its place. Scene hides it instead.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+}
 
 /** @type {import('@react-navigation/native').DocumentTitleOptions} */
 const DOCUMENT_TITLE = {
@@ -61,8 +66,10 @@ export function SignedIn({ role }) {
     >
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
-        screenLayout={({ route, children }) => (
-          <WhenFirstFocused>{route.name === 'Tabs' ? children : <Scene>{children}</Scene>}</WhenFirstFocused>
+        screenLayout={({ children }) => (
+          <WhenFirstFocused>
+            <Scene>{children}</Scene>
+          </WhenFirstFocused>
         )}
         layout={({ state, children }) => {
           const current = currentTab(state) ?? pages.tabs[0].name

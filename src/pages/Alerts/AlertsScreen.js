@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { Freshness } from '../../components/Freshness'
+import { ListCell } from '../../components/ListCell'
 import { Notice } from '../../components/Notice'
 import { Loading, QueryState } from '../../components/QueryState'
 import { Column, Heading, Screen } from '../../components/Screen'
@@ -64,6 +65,7 @@ export function AlertsScreen({ onBack, emptyMessage, clients }) {
   return (
     <Screen scroll={false} onBack={onBack} footer={!online && alerts && freshness}>
       <FlashList
+        CellRendererComponent={ListCell}
         data={alerts}
         ListHeaderComponent={heading}
         ListEmptyComponent={

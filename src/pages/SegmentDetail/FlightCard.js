@@ -26,10 +26,12 @@ export function FlightCard({ segment, flight }) {
   const booked = useItinerary(tripId).data?.status !== 'cancelled' && segment.state === 'booked'
   const live = booked ? describeFlightStatus(segment) : null
   const status = live && flight.status
-  const landsAt = segment.endAt ?? flight.arrivesAt
+  // The last estimates of a cancelled booking are no longer kept up.
+  const leavesAt = booked ? segment.startAt : flight.departsAt
+  const landsAt = (booked && segment.endAt) || flight.arrivesAt
   const duration = (
     <Text variant="small" figures>
-      {formatDuration(toMs(landsAt) - toMs(segment.startAt))}
+      {formatDuration(toMs(landsAt) - toMs(leavesAt))}
     </Text>
   )
   return (
@@ -63,19 +65,14 @@ export function FlightCard({ segment, flight }) {
         </Text>
       </View>
       <View style={cramped ? styles.stackedEnds : styles.ends}>
-        <End
-          at={segment.startAt}
-          scheduled={flight.departsAt}
-          tz={segment.localTz}
-          airport={flight.originName}
-        />
+        <End at={leavesAt} scheduled={flight.departsAt} tz={segment.localTz} airport={flight.originName} />
         {cramped && duration}
         <End
           at={landsAt}
           scheduled={flight.arrivesAt}
           tz={endZone(segment)}
           airport={flight.destinationName}
-          leftOn={wallTime(segment.startAt, segment.localTz).date}
+          leftOn={wallTime(leavesAt, segment.localTz).date}
         />
       </View>
       {status && !live.cancelled && (

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { memo, useEffect, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { Divider } from '../../components/Card'
+import { ListCell } from '../../components/ListCell'
 import { Column } from '../../components/Screen'
 import { Text } from '../../components/Text'
 import { makeStyles, radius, space, TOUCH } from '../../components/theme'
@@ -28,6 +29,7 @@ export const DayStrip = memo(
       <Column style={styles.strip}>
         <View role="navigation" aria-label="Days">
           <FlashList
+            CellRendererComponent={ListCell}
             ref={strip}
             horizontal
             showsHorizontalScrollIndicator={false}

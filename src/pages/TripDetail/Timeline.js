@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { recall, remember } from '../../api/tabMemory'
+import { ListCell } from '../../components/ListCell'
 import { Column } from '../../components/Screen'
 import { space } from '../../components/theme'
 import { buildTimeline, findToday } from '../../utils/timeline.js'
@@ -109,6 +110,7 @@ export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
         onSelect={goToDay}
       />
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         data={lines}
         renderItem={renderLine}

@@ -53,7 +53,7 @@ export function SignedIn({ role }) {
   useEffect(() => forgetAll, [])
 
   /** @param {keyof import('../pages/routes').TabRoutes} screen */
-  const openTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true })
+  const openTab = (screen) => navigation.navigate('Tabs', { screen, merge: true }, { pop: true })
 
   return (
     <NavigationContainer
@@ -72,7 +72,7 @@ export function SignedIn({ role }) {
           </WhenFirstFocused>
         )}
         layout={({ state, children }) => {
-          const current = currentTab(state) ?? pages.tabs[0].name
+          const current = currentTab(state)?.name ?? pages.tabs[0].name
           return (
             <View style={{ flex: 1, flexDirection: 'row' }}>
               {wide && <TabBar rail tabs={pages.tabs} current={current} onSelect={openTab} />}

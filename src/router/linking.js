@@ -9,12 +9,15 @@ import { recall, remember } from '../api/tabMemory'
 /** @param {{ name: string, path: string }[]} pages */
 const pathsOf = (pages) => Object.fromEntries(pages.map(({ name, path }) => [name, path]))
 
-/** @param {string} [tab] */
-const tabsOn = (tab) => ({ name: 'Tabs', ...(tab && { state: { routes: [{ name: tab }] } }) })
+/** @param {{ name: string, params?: object }} [tab] */
+const tabsOn = (tab) => ({
+  name: 'Tabs',
+  ...(tab && { state: { routes: [{ name: tab.name, params: tab.params }] } }),
+})
 
 /** The tab that is in front, or beneath the open pages. @param {NavigationState} state */
 export function currentTab({ routes: [{ state: tabs }] }) {
-  return tabs?.routes[tabs.index ?? 0].name
+  return tabs?.routes[tabs.index ?? 0]
 }
 
 /** Notes how an address was reached, so that after a reload Back still leads the same way.
@@ -45,7 +48,7 @@ export const linkingFor = ({ tabs, stack }) => ({
     const under = stack.find(({ name }) => name === page.name)?.under
     const { tripId } = /** @type {{ tripId?: string }} */ (page.params ?? {})
     const routes = [
-      tabsOn(tabs.find(({ name }) => under?.includes(name))?.name),
+      tabsOn(tabs.find(({ name }) => under?.includes(name))),
       ...(tripId && page.name !== 'TripDetail' ? [{ name: 'TripDetail', params: { tripId } }] : []),
       page,
     ]

@@ -44,7 +44,7 @@ export function noteItinerary(client, itinerary) {
 }
 
 /** @param {User} user @param {Trip} trip */
-export const isSavedAhead = (user, trip) => user.role === 'client' && trip.status === 'active'
+const isSavedAhead = (user, trip) => user.role === 'client' && trip.status === 'active'
 
 /** Fetches a trip's itinerary if the device should hold it and is behind. @param {QueryClient} client @param {User} user @param {Trip} trip */
 export async function refreshItinerary(client, user, trip) {

@@ -49,7 +49,11 @@ export function savedPhone(release, role) {
   const entries = read(`${role}.jsonl`).trim().split('\n').map(JSON.parse)
   const records = entries.filter(({ record }) => record)
   const { snapshot } = entries.at(-1)
-  jest.useFakeTimers({ now: Date.parse(JSON.parse(read('release.json')).madeAt) })
+  // The fake clock crashes when a faked microtask clears the interval that it is about to run.
+  jest.useFakeTimers({
+    now: Date.parse(JSON.parse(read('release.json')).madeAt),
+    doNotFake: ['nextTick', 'queueMicrotask'],
+  })
 
   const saved = Object.fromEntries(records.map(({ record, stored }) => [record, stored.value]))
   const uid = saved.account.user.id

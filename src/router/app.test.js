@@ -40,7 +40,7 @@ afterEach(async () => {
 })
 
 async function openApp(phone) {
-  await launch(phone)
+  await launch(phone, { withScreen: true })
   library = require('@testing-library/react-native/pure')
   const { createElement } = require('react')
   await library.render(createElement(require('../../App').default))
@@ -207,7 +207,7 @@ test('signed out, the app asks for a sign-in', async () => {
 })
 
 test('these tests would notice what a browser forgives', async () => {
-  await launch(savedPhone(RELEASES[0], 'client'))
+  await launch(savedPhone(RELEASES[0], 'client'), { withScreen: true })
   library = require('@testing-library/react-native/pure')
   const { createElement } = require('react')
   const { View } = require('react-native')

@@ -49,11 +49,7 @@ export function savedPhone(release, role) {
   const entries = read(`${role}.jsonl`).trim().split('\n').map(JSON.parse)
   const records = entries.filter(({ record }) => record)
   const { snapshot } = entries.at(-1)
-  // The fake clock crashes when a faked microtask clears the interval that it is about to run.
-  jest.useFakeTimers({
-    now: Date.parse(JSON.parse(read('release.json')).madeAt),
-    doNotFake: ['nextTick', 'queueMicrotask'],
-  })
+  setClock(Date.parse(JSON.parse(read('release.json')).madeAt))
 
   const saved = Object.fromEntries(records.map(({ record, stored }) => [record, stored.value]))
   const uid = saved.account.user.id
@@ -83,10 +79,13 @@ export function savedPhone(release, role) {
   })
 }
 
+// The fake clock crashes when a faked microtask clears the interval that it is about to run.
+const setClock = (now) => jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] })
+
 export const settle = (ms = 1000) => jest.advanceTimersByTimeAsync(ms)
 
 /** Starts the app's JavaScript afresh. Its modules can then be had with `require`. */
-export async function launch(phone) {
+export async function launch(phone, { withScreen = false } = {}) {
   jest.clearAllTimers()
   jest.resetModules()
   Object.values(phone.listeners).forEach((listeners) => listeners.clear())
@@ -100,6 +99,12 @@ export async function launch(phone) {
   for (const { image, base64 } of phone.images)
     new File(Paths.document, 'chat-images', image).write(new Uint8Array(Buffer.from(base64, 'base64')))
 
+  if (withScreen) {
+    // Loading it puts a default fake clock, at the real date, in place of ours.
+    const now = Date.now()
+    require('@testing-library/react-native/pure')
+    setClock(now)
+  }
   require('../../../index')
   await settle()
 }

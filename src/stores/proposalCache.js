@@ -23,7 +23,8 @@ export const listQuery = (filter, root = PASSING) =>
 export const clientListQuery = listQuery({}, SAVED)
 
 /** @param {string} id */
-export const proposalQuery = (id) => queryOptions({ queryKey: [PASSING, 'one', id], queryFn: () => fetchProposal(id) })
+export const proposalQuery = (id) =>
+  queryOptions({ queryKey: [PASSING, 'one', id], queryFn: () => fetchProposal(id) })
 
 /** @type {import('@tanstack/react-query').QueryFilters} */
 const EVERYTHING = { predicate: ({ queryKey }) => queryKey[0] === SAVED || queryKey[0] === PASSING }
@@ -54,7 +55,10 @@ function noteProposal(client, proposal) {
   client.setQueriesData(
     LISTS,
     (/** @type {InfiniteData<Page> | undefined} */ list) =>
-      list && { ...list, pages: list.pages.map((page) => ({ ...page, proposals: page.proposals.map(newer) })) },
+      list && {
+        ...list,
+        pages: list.pages.map((page) => ({ ...page, proposals: page.proposals.map(newer) })),
+      },
   )
 }
 

@@ -2,7 +2,14 @@ import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-quer
 import { useMemo } from 'react'
 import * as api from '../api/proposals'
 import { kindOf } from '../utils/errors.js'
-import { clientListQuery, findListed, followAction, listQuery, proposalQuery, proposalsIn } from './proposalCache'
+import {
+  clientListQuery,
+  findListed,
+  followAction,
+  listQuery,
+  proposalQuery,
+  proposalsIn,
+} from './proposalCache'
 
 /** @import { Proposal } from '../utils/proposals.js' */
 
@@ -15,7 +22,10 @@ export const useClientProposals = () => useInfiniteQuery({ ...clientListQuery, s
 export function useTripProposals(tripId) {
   const query = useProposalList({ tripId })
   const saved = useQueryClient().getQueryData(clientListQuery.queryKey)
-  const held = useMemo(() => saved && proposalsIn(saved).filter((one) => one.tripId === tripId), [saved, tripId])
+  const held = useMemo(
+    () => saved && proposalsIn(saved).filter((one) => one.tripId === tripId),
+    [saved, tripId],
+  )
   return { query, proposals: query.data ?? (held?.length ? held : undefined) }
 }
 

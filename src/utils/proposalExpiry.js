@@ -30,7 +30,9 @@ export function readExpiry({ lasts, until, zone }, now) {
   const today = localDate(now, tz ?? 'UTC')
   const moment = readMoment(within(read, 'until'), until, { from: today, zoneAt: () => tz })
   if (moment.instant && toMs(moment.instant) <= now) {
-    read(moment.date === today ? 'until.time' : 'until.date', () => refuse('The expiry must be in the future.'))
+    read(moment.date === today ? 'until.time' : 'until.date', () =>
+      refuse('The expiry must be in the future.'),
+    )
   }
   return { ...result(moment.instant), moment }
 }

@@ -16,7 +16,8 @@ export function readDraft(read, values, { drafts, others }, segments) {
   if (state === 'booked') return null
   const isNew = draftId === newDraftId
   const draft = drafts.find(({ id }) => id === draftId)
-  if (!isNew && !draft) read('draftId', () => refuse('That draft has been sent or discarded. Choose another.'))
+  if (!isNew && !draft)
+    read('draftId', () => refuse('That draft has been sent or discarded. Choose another.'))
 
   const held = isNew ? [] : others.filter(({ proposalId }) => proposalId === draftId)
   const rival = held.find((other) => other.price && other.currency !== currency)
@@ -30,7 +31,10 @@ export function readDraft(read, values, { drafts, others }, segments) {
   if (held.length + segments.length > LIMITS.linesPerInvoice) {
     read(WHOLE_FORM, () => refuse(`A proposal holds up to ${LIMITS.linesPerInvoice} segments.`))
   }
-  return { id: draftId, title: isNew ? read('draftTitle', () => parseProse(values.draftTitle, LIMITS.title)) : null }
+  return {
+    id: draftId,
+    title: isNew ? read('draftTitle', () => parseProse(values.draftTitle, LIMITS.title)) : null,
+  }
 }
 
 /**
@@ -45,6 +49,8 @@ export function readSegmentCommission(read, field, { text, price, currency }, { 
   const kept = attempt(parse)
   if (kept !== undefined) return kept
   return read(WHOLE_FORM, () =>
-    refuse('The hidden commission does not fit this price. To change it, turn off Hide commissions in Account.'),
+    refuse(
+      'The hidden commission does not fit this price. To change it, turn off Hide commissions in Account.',
+    ),
   )
 }

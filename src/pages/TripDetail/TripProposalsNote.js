@@ -11,7 +11,9 @@ import { count, dotted } from '../../utils/words.js'
 export function TripProposalsNote({ tripId }) {
   const navigation = /** @type {import('../routes').TabProps['navigation']} */ (useNavigation())
   const now = useNow()
-  const open = useItinerary(tripId).data?.openProposals.filter(({ expiresAt }) => !expiresAt || toMs(expiresAt) > now)
+  const open = useItinerary(tripId).data?.openProposals.filter(
+    ({ expiresAt }) => !expiresAt || toMs(expiresAt) > now,
+  )
   if (!open?.length) return null
 
   const drafts = open.filter(({ state }) => state === 'draft').length
@@ -23,13 +25,18 @@ export function TripProposalsNote({ tripId }) {
         <LinkRow
           icon={FileText}
           label={title}
-          detail={expiresAt ? `Proposal · Expires ${formatCountdown(expiresAt, now)}` : 'Draft · Review and send'}
+          detail={
+            expiresAt ? `Proposal · Expires ${formatCountdown(expiresAt, now)}` : 'Draft · Review and send'
+          }
           onPress={() => navigation.navigate('Proposal', { proposalId: id })}
         />
       ) : (
         <LinkRow
           icon={FileText}
-          label={dotted(pending > 0 && count(pending, 'pending proposal'), drafts > 0 && count(drafts, 'draft'))}
+          label={dotted(
+            pending > 0 && count(pending, 'pending proposal'),
+            drafts > 0 && count(drafts, 'draft'),
+          )}
           onPress={() => navigation.navigate('TripProposals', { tripId })}
         />
       )}

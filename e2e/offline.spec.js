@@ -112,3 +112,15 @@ test('signing out with no connection asks first', async ({ device, client }) => 
   await button(page, 'Stay signed in').click()
   await expect(heading(page, 'Account')).toBeVisible()
 })
+
+test('a Firebase outage at start ends no sign-in', async ({ device, advisor, client }) => {
+  await advisor.addTrip(client, japan(10))
+  const page = await device({ as: client })
+  await expect(shown(page, 'Saved for offline')).toBeVisible()
+  await page.route(/accounts:lookup/, (route) =>
+    route.fulfill({ status: 500, json: { error: { code: 500, message: 'INTERNAL_ERROR' } } }),
+  )
+  await page.reload()
+  await advisor.addTrip(client, { ...japan(40), title: 'Japan again' })
+  await expect(button(page, /Japan again/)).toBeVisible()
+})

@@ -1,3 +1,4 @@
+import { once } from 'node:events'
 import { createApp } from 'firebase-tools/lib/emulator/auth/server.js'
 import { KeptProject } from './keptProject.js'
 import { PROJECT_ID } from './project.js'
@@ -86,6 +87,8 @@ export async function startAuthEmulator(db, serviceAccount) {
         }
         request.headers.authorization = 'Bearer owner'
       }
+      // On a busy connection a reply is given its socket late, and without one the emulator answers 500.
+      if (!response.socket) await once(response, 'socket')
       replyAfter(response, () => project.save())
       emulator(request, response)
     },

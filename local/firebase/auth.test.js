@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict'
 import { generateKeyPairSync } from 'node:crypto'
+import { connect } from 'node:net'
+import { text } from 'node:stream/consumers'
 import { after, before, test } from 'node:test'
 import { createServiceAccount } from '../../supabase/functions/api/google.js'
 import { createAdvisor } from '../demo/people.js'
@@ -33,6 +35,24 @@ test("administration needs the service account's token", async () => {
   for (const other of ['owner', 'ya29.anything', person.token])
     assert.equal((await lookUp(other)).status, 401)
   assert.equal((await lookUp()).ok, false)
+})
+
+test('a call is answered although its connection is still sending the reply before', async () => {
+  const { hostname, port, host } = new URL(stack.url)
+  const body = JSON.stringify({ email: ADVISOR.email, password: ADVISOR.password })
+  const signIn = (connection) =>
+    [
+      'POST /identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=demo HTTP/1.1',
+      `Host: ${host}`,
+      `Connection: ${connection}`,
+      'Content-Type: application/json',
+      `Content-Length: ${body.length}`,
+      '',
+      body,
+    ].join('\r\n')
+  const socket = connect(Number(port), hostname)
+  socket.write(signIn('keep-alive') + signIn('close'))
+  assert.deepEqual((await text(socket)).match(/(?<=HTTP\/1\.1 )\d+/g), ['200', '200'])
 })
 
 test('another key gets no token', async () => {

@@ -38,6 +38,33 @@ test('Trip Detail opens at today, and its strip goes to any day', async ({ devic
   await expect(heading(page, dayName(inDays(15)))).toBeInViewport()
 })
 
+test('a day that is tapped in the first frame is reached, and the strip shows no other on the way', async ({
+  device,
+  advisor,
+  client,
+}) => {
+  await advisor.addTrip(client, japan(-7))
+  const page = await device({ as: client })
+  const [today, wanted] = [0, -2].map((days) => `Go to ${dayName(inDays(days))}`)
+  await page.evaluate((label) => {
+    window.marked = new Set()
+    new MutationObserver(() => {
+      const marked = document.querySelector('[aria-label=Days] [aria-current=true]')
+      if (marked) window.marked.add(marked.ariaLabel)
+      if (marked && window.marked.size === 1) document.querySelector(`[aria-label="${label}"]`)?.click()
+    }).observe(document.body, { subtree: true, childList: true, attributes: true })
+  }, wanted)
+  await button(page, /Japan in blossom/).click()
+
+  await expect(heading(page, dayName(inDays(-2)))).toBeInViewport()
+  await expect(heading(page, dayName(inDays(-3)))).not.toBeInViewport()
+  expect(await page.evaluate(() => [...window.marked])).toEqual([today, wanted])
+
+  await heading(page, dayName(inDays(-2))).hover()
+  await page.mouse.wheel(0, -5000)
+  await expect(button(page, `Go to ${dayName(inDays(-7))}`)).toHaveAttribute('aria-current', 'true')
+})
+
 test('an edit, a cancellation and a new trip reach the client live', async ({ device, advisor, client }) => {
   const dinner = segment({ type: 'dining', title: 'Kaiseki', at: `${inDays(10)} 19:00` })
   const tripId = await advisor.addTrip(client, { segments: [dinner] })

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { recall, remember } from '../../api/tabMemory'
 import { ListCell } from '../../components/ListCell'
 import { Column } from '../../components/Screen'
@@ -8,6 +8,7 @@ import { buildTimeline, findToday } from '../../utils/timeline.js'
 import { DayHeading } from './DayHeading'
 import { DayStrip } from './DayStrip'
 import { EntryRow } from './EntryRow'
+import { useSelectedDay } from './useSelectedDay'
 
 /** @import { Day, Entry } from '../../utils/timeline.js' */
 
@@ -49,34 +50,9 @@ export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
   const { lines, headings } = useMemo(() => linesOf(days, withHeader), [days, withHeader])
   const today = useMemo(() => findToday(days, now, trip.destinationTz), [days, now, trip.destinationTz])
   const todayIndex = today.isToday ? today.index : -1
-  const [selected, setSelected] = useState(() =>
-    Math.min(Number(recall(place) ?? today.index), days.length - 1),
-  )
-  const [openingLine] = useState(selected && headings[selected])
+  const [openingDay] = useState(() => Math.min(Number(recall(place) ?? today.index), days.length - 1))
+  const { selected, goToDay, listProps } = useSelectedDay(headings, openingDay)
   useEffect(() => remember(place, selected), [place, selected])
-  const list = useRef(/** @type {import('@shopify/flash-list').FlashListRef<Line> | null} */ (null))
-  // The last days cannot scroll to the top, so a chosen day stays chosen for as long as it is in view.
-  const chosen = useRef(/** @type {number | null} */ (selected))
-  // A jump passes other days, which the list may report late.
-  const jumps = useRef(0)
-
-  const goToDay = useCallback(
-    async (/** @type {number} */ dayIndex) => {
-      chosen.current = dayIndex
-      setSelected(dayIndex)
-      jumps.current += 1
-      await list.current?.scrollToIndex({ index: headings[dayIndex], animated: false })
-      jumps.current -= 1
-    },
-    [headings],
-  )
-
-  const followScroll = useCallback((/** @type {{ viewableItems: { item: Line }[] }} */ { viewableItems }) => {
-    if (!viewableItems.length || jumps.current) return
-    const inView = viewableItems.some(({ item }) => !item.entry && item.dayIndex === chosen.current)
-    if (!inView) chosen.current = null
-    setSelected(chosen.current ?? viewableItems[0].item.dayIndex)
-  }, [])
 
   const renderLine = useCallback(
     (/** @type {{ item: Line }} */ { item: { key, day, dayIndex, entry } }) =>
@@ -111,13 +87,11 @@ export function Timeline({ trip, now, onOpen, onAdd, place, header }) {
       />
       <FlashList
         CellRendererComponent={ListCell}
-        ref={list}
+        {...listProps}
         data={lines}
         renderItem={renderLine}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        initialScrollIndex={openingLine || undefined}
-        onViewableItemsChanged={followScroll}
         viewabilityConfig={VIEWABILITY}
         contentContainerStyle={LIST_PADDING}
       />

@@ -1,4 +1,4 @@
-import { toInstant } from '../src/utils/time.js'
+import { HOUR, toInstant } from '../src/utils/time.js'
 import { appSaved, button, deviceContents, heading, shown } from './testing/app.js'
 import { expect, test } from './testing/fixtures.js'
 import { japan } from './testing/japan.js'
@@ -113,14 +113,21 @@ test('signing out with no connection asks first', async ({ device, client }) => 
   await expect(heading(page, 'Account')).toBeVisible()
 })
 
-test('a Firebase outage at start ends no sign-in', async ({ device, advisor, client }) => {
-  await advisor.addTrip(client, japan(10))
-  const page = await device({ as: client })
-  await expect(shown(page, 'Saved for offline')).toBeVisible()
-  await page.route(/accounts:lookup/, (route) =>
-    route.fulfill({ status: 500, json: { error: { code: 500, message: 'INTERNAL_ERROR' } } }),
-  )
-  await page.reload()
-  await advisor.addTrip(client, { ...japan(40), title: 'Japan again' })
-  await expect(button(page, /Japan again/)).toBeVisible()
-})
+for (const [call, address, hoursAway] of [
+  ['look-up', /accounts:lookup/, 0],
+  ['token renewal', /v1\/token/, 2],
+]) {
+  test(`an outage of Firebase’s ${call} at start ends no sign-in`, async ({ device, advisor, client }) => {
+    await advisor.addTrip(client, japan(10))
+    const page = await device({ as: client })
+    await expect(shown(page, 'Saved for offline')).toBeVisible()
+    await page.route(address, (route) =>
+      route.fulfill({ status: 500, json: { error: { code: 500, message: 'INTERNAL_ERROR' } } }),
+    )
+    await page.clock.setSystemTime(Date.now() + hoursAway * HOUR)
+    await Promise.all([page.waitForResponse(address), page.reload()])
+    await page.unroute(address)
+    await advisor.addTrip(client, { ...japan(40), title: 'Japan again' })
+    await expect(button(page, /Japan again/)).toBeVisible()
+  })
+}

@@ -3,15 +3,18 @@ import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'fi
 import { demo } from './demo'
 import { settings } from './settings'
 
-// At start the SDK looks its user up, and signs them out on any failure but the network's. An outage at
-// Firebase would then remove the saved trips, so it is made to look like no signal.
+const ASKED_AT_START = /(\/accounts:lookup|\/v1\/token)\?/
+const REFUSED = 400
+
+// At start the SDK renews its token, looks its user up, and signs them out on any failure but the network's.
+// An outage at Firebase would then remove the saved trips, so all but a refusal is made to look like no signal.
 const send = window.fetch.bind(window)
 window.fetch = (input, init) =>
-  String(input).includes('/accounts:lookup')
+  ASKED_AT_START.test(String(input))
     ? send(input, init).then((reply) =>
-        reply.status >= 500 || reply.status === 429
-          ? Promise.reject(new TypeError('Firebase is unavailable'))
-          : reply,
+        reply.ok || reply.status === REFUSED
+          ? reply
+          : Promise.reject(new TypeError('Firebase is unavailable')),
       )
     : send(input, init)
 

@@ -12,8 +12,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: '50%',
   forbidOnly: !!process.env.CI,
-  // A test that passes only the second time is listed as flaky, and is still a fault to look into.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: { launchOptions: launchOptions(), actionTimeout: 20_000 },
 })

@@ -58,8 +58,10 @@ test('an advisor goes from a new trip to a paid invoice by keyboard alone', asyn
   await use('radio', '7 days')
   await use('button', 'Send to client')
   await use('button', 'Withdraw')
-  await expect(heading(page, 'Withdraw this proposal?')).toBeVisible()
+  const question = page.getByRole('dialog', { name: 'Withdraw this proposal?' })
+  await expect(question.getByRole('button').first()).toBeFocused()
   await page.keyboard.press('Escape')
+  await expect(question).toBeHidden()
   await expect(button(page, 'Withdraw')).toBeFocused()
 
   await use('tab', 'Invoices')

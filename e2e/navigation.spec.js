@@ -121,6 +121,41 @@ test('Back returns to the same spot in a list and a timeline, and Forward and re
   await expect(cruise).toBeInViewport()
 })
 
+test('a reload keeps the spot on a page and in a paged list, and a search', async ({
+  stack,
+  device,
+  advisor,
+  client,
+}) => {
+  for (let number = 1; number <= 12; number++)
+    await advisor.addTrip(client, { ...japan(number * 20), title: `Journey ${number}.` })
+  await stack.sql(
+    `insert into public.alerts (user_id, kind, text, created_at)
+     select $1, 'trip', 'News ' || n || '.', now() - n * interval '1 second' from generate_series(1, 160) n`,
+    [client.id],
+  )
+  const page = await device({ as: client })
+  async function expectKept(row) {
+    await expect(async () => {
+      await page.mouse.move(200, 400)
+      await page.mouse.wheel(0, 400)
+      await expect(row).toBeInViewport({ ratio: 1, timeout: 100 })
+    }).toPass({ intervals: [0] })
+    await row.evaluate((element) => element.scrollIntoView({ block: 'center' }))
+    await page.reload()
+    await expect(row).toBeInViewport()
+  }
+  await expectKept(shown(page, 'Journey 11.'))
+  await tab(page, 'Alerts').click()
+  await expectKept(shown(page, 'News 120.'))
+
+  const desk = await device({ as: advisor, desk: true })
+  await desk.getByLabel('Search clients and trips').fill('journey 7')
+  await desk.reload()
+  await expect(desk.getByLabel('Search clients and trips')).toHaveValue('journey 7')
+  await expect(button(desk, /Journey/)).toHaveCount(1)
+})
+
 test('after a reload, the rail keeps its tab and Back leads the way that was taken', async ({
   device,
   advisor,

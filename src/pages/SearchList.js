@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import Search from 'lucide-react-native/icons/search'
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useDeferredValue, useEffect, useMemo, useState } from 'react'
+import { recall, remember } from '../api/tabMemory'
 import { Button } from '../components/Button'
 import { EmptyState } from '../components/EmptyState'
 import { Icon } from '../components/Icon'
@@ -20,7 +21,8 @@ import { space, useCramped } from '../components/theme'
  */
 export function SearchList({ label, sought, items, search, keyOf, render, empty, children }) {
   const cramped = useCramped()
-  const [typed, setTyped] = useState('')
+  const [typed, setTyped] = useState(() => String(recall(label) ?? ''))
+  useEffect(() => remember(label, typed), [label, typed])
   const text = useDeferredValue(typed)
   const found = useMemo(() => items && search(items, text), [items, search, text])
   const header = (

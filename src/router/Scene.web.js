@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
+import { keepScrollThroughReload } from './keepScroll.web'
 import { sortRows } from './sortRows.web'
+
+keepScrollThroughReload()
 
 /** Returns how to stop waiting. @param {HTMLElement} page */
 function focusHeading(page) {

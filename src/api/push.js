@@ -19,6 +19,8 @@ export const isPermitted = async () => (await fcm.hasPermission(messaging)) > fc
 /** Readies the device for pushes. @returns {Promise<string>} Its token. */
 export async function openDevice() {
   await createAlertChannel()
+  if (!fcm.isDeviceRegisteredForRemoteMessages(messaging))
+    await fcm.registerDeviceForRemoteMessages(messaging)
   await fcm.setAutoInitEnabled(messaging, true)
   return fcm.getToken(messaging)
 }
@@ -26,7 +28,13 @@ export async function openDevice() {
 /** Has Firebase cancel the device's token, whoever the server thinks it belongs to. */
 export async function closeDevice() {
   await fcm.setAutoInitEnabled(messaging, false)
-  await fcm.deleteToken(messaging)
+  try {
+    await fcm.deleteToken(messaging)
+  } catch (error) {
+    // That needs a signal. Until there is one, iOS itself is told to deliver nothing.
+    await fcm.unregisterDeviceForRemoteMessages(messaging)
+    throw error
+  }
 }
 
 /** @param {fcm.RemoteMessage} message @returns {Push} */

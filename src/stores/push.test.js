@@ -202,6 +202,13 @@ describe('after signing out with no signal', () => {
     expect([app.device.token, mockWorld.tokens]).toEqual(['token-1', { 'token-1': 'eleanor' }])
   })
 
+  test('an iPhone takes no pushes until somebody signs in', async () => {
+    expect(app.device.registered).toBe(false)
+    await app.reconnect()
+    await app.signIn('theo')
+    expect([app.device.registered, mockWorld.tokens['token-2']]).toEqual([true, 'theo'])
+  })
+
   test('the token is cancelled on reconnecting', async () => {
     await app.reconnect()
     expect(app.device.token).toBe(null)

@@ -17,6 +17,8 @@ export const device = {
   token: null,
   tokensIssued: 0,
   autoInit: false,
+  /** With Apple's push service, as the SDK has it at each launch. */
+  registered: true,
   openedBy: null,
   ask() {
     device.timesAsked++
@@ -41,7 +43,19 @@ export async function setAutoInitEnabled(_messaging, enabled) {
   device.autoInit = enabled
 }
 
+export const isDeviceRegisteredForRemoteMessages = () => device.registered
+
+export async function registerDeviceForRemoteMessages() {
+  needSignal()
+  device.registered = true
+}
+
+export async function unregisterDeviceForRemoteMessages() {
+  device.registered = require('react-native').Platform.OS === 'android'
+}
+
 export async function getToken() {
+  if (!device.registered) throw new Error('[messaging/unregistered] Not registered for remote messages')
   if (!device.token) needSignal()
   return (device.token ??= `token-${++device.tokensIssued}`)
 }

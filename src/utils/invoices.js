@@ -35,8 +35,8 @@ import { dotted } from './words.js'
 /** @typedef {{ total: string, lines: Pick<InvoiceLine, 'id' | 'description' | 'amount'>[] }} InvoiceCommission */
 
 /**
- * @typedef {Pick<import('./types.js').Segment, 'id' | 'title' | 'startAt' | 'localTz' | 'price' | 'currency'>} Billable
- *   A booked segment that is on no invoice.
+ * @typedef {Pick<import('./types.js').Segment, 'id' | 'title' | 'startAt' | 'localTz' | 'price' | 'currency'>
+ *   & { flightDate: string | null }} Billable A booked segment that is on no invoice. No delay moves `flightDate`.
  */
 
 /**

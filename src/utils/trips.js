@@ -4,7 +4,7 @@ import { count, dotted } from './words.js'
 /** @import { Trip } from './types.js' */
 
 /** @param {Trip} trip */
-export const isOver = ({ status }) => status === 'completed' || status === 'cancelled'
+const isOver = ({ status }) => status === 'completed' || status === 'cancelled'
 
 /** Upcoming trips soonest first, and past ones latest first. @param {Trip[]} trips */
 export function splitTrips(trips) {

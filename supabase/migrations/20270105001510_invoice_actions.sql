@@ -216,7 +216,9 @@ create function public.list_uninvoiced_segments(trip_id uuid) returns json
 language sql stable set search_path = '' as $$
   select coalesce(json_agg(segment), '[]')
   from (
-    select s.id, s.title, s.start_at, s.local_tz, s.price::text, s.currency
+    select s.id, s.title, s.start_at, s.local_tz, s.price::text, s.currency,
+      case when s.type = 'flight' then (select f.date from public.flight_rows f where f.segment_id = s.id) end
+        as flight_date
     from public.trips t
     join public.segments s on s.trip_id = t.id
     where t.id = list_uninvoiced_segments.trip_id and t.advisor_id = (select private.caller_id())

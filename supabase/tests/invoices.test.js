@@ -59,6 +59,15 @@ test('an invoice takes bookings, flight rows and other lines, and tells the clie
   ])
 })
 
+test('a flight delayed past midnight is offered and invoiced under the date that was bought', async () => {
+  const leg = flight()
+  const trip = await newTrip(agency, [leg])
+  await agency.stack.sql(`update public.segments set start_at = start_at + '6 hours' where id = $1`, [leg.id])
+  const [booking] = await ok(agency.advisor.rpc('list_uninvoiced_segments', { trip_id: trip.id }))
+  const { lines } = await ok(create(trip, [{ segment_id: leg.id, amount: '9200' }], { currency: 'GBP' }))
+  assert.deepEqual([booking.flight_date, lines[0].detail], ['2027-03-27', '27 Mar 2027 · BA 7 · First'])
+})
+
 test('an approved proposal has one invoice, with its bookings and their commissions', async () => {
   const [villa, free] = [priced('16800', { commission: '1680' }), tour({ start_at: '2027-04-02T09:00:00Z' })]
   const trip = await newTrip(agency)

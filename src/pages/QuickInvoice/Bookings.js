@@ -26,7 +26,7 @@ const inOrder = (bookings) => bookings.sort((a, b) => toMs(a.startAt) - toMs(b.s
 
 /** @param {{ booking: Billable, ticked: boolean, clashes: boolean, onTick: (bookings: Billable[], ticked: boolean) => void }} props */
 function BookingOption({ booking, ticked, clashes, onTick }) {
-  const { title, startAt, localTz, price, currency } = booking
+  const { title, startAt, localTz, flightDate, price, currency } = booking
   const cramped = useCramped()
   const figure = <Text figures>{price ? formatAmount(price, currency) : 'No price yet'}</Text>
   return (
@@ -40,7 +40,7 @@ function BookingOption({ booking, ticked, clashes, onTick }) {
       <Icon icon={ticked ? SquareCheck : Square} tone={ticked ? 'primary' : 'muted'} />
       <View style={styles.about}>
         <Text>{title}</Text>
-        <Text variant="small">{formatDate(localDate(startAt, localTz))}</Text>
+        <Text variant="small">{formatDate(flightDate ?? localDate(startAt, localTz))}</Text>
         {cramped && figure}
         {clashes && (
           <Text variant="small" tone="danger" role="alert">

@@ -131,7 +131,7 @@ test('a second person on the same device sees nothing of the first', async ({ de
   await signIn(page, await advisor.addClient('Oscar Lindqvist'))
   await expect(shown(page, EMPTY)).toBeVisible()
   await page.goto(`/trips/${tripId}`)
-  await expect(button(page, 'Try again')).toBeVisible()
+  await expect(shown(page, /could not be found.*another account/)).toBeVisible()
   await expect(page.getByText(/private escape|abbot/)).toHaveCount(0)
   expect(await deviceContents(page)).not.toMatch(/private escape|abbot|Clara/)
 })

@@ -1,3 +1,4 @@
+import { formatDate } from '../src/utils/time.js'
 import { button, heading, shown } from './testing/app.js'
 import { expect, test } from './testing/fixtures.js'
 import { japan } from './testing/japan.js'
@@ -150,9 +151,9 @@ test('a reload keeps the spot on a page and in a paged list, and a search', asyn
   await expectKept(shown(page, 'News 120.'))
 
   const desk = await device({ as: advisor, desk: true })
-  await desk.getByLabel('Search clients and trips').fill('journey 7')
+  await desk.getByLabel('Search clients and trips').fill('journey 7.')
   await desk.reload()
-  await expect(desk.getByLabel('Search clients and trips')).toHaveValue('journey 7')
+  await expect(desk.getByLabel('Search clients and trips')).toHaveValue('journey 7.')
   await expect(button(desk, /Journey/)).toHaveCount(1)
 })
 
@@ -207,7 +208,8 @@ test('on a small phone at 200% text, the timeline has most of the screen and ope
   await page.goto(`/trips/${tripId}`)
   const today = shown(page, /^Today/)
   await expect(today).toBeInViewport()
-  expect(await topOf(today)).toBeLessThan(SMALL_PHONE.height / 2)
+  const todaysHeading = heading(page, formatDate(inDays(0), 'dddd D MMMM'))
+  expect(await topOf(todaysHeading)).toBeLessThan(SMALL_PHONE.height / 2)
   await expect(heading(page, 'Japan in blossom')).toBeInViewport()
 
   await today.hover()

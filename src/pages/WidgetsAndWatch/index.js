@@ -1,4 +1,5 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
+import { useEffect } from 'react'
 import { Platform, View } from 'react-native'
 import { Card } from '../../components/Card'
 import { LinkRow } from '../../components/LinkRow'
@@ -6,7 +7,7 @@ import { Screen } from '../../components/Screen'
 import { Text } from '../../components/Text'
 import { space, useWide } from '../../components/theme'
 import { useNow } from '../../stores/clock'
-import { usePublished } from '../../stores/snapshot'
+import { publishSnapshot, usePublished } from '../../stores/snapshot'
 import { faceAt } from '../../utils/snapshotFace.js'
 import { HomePreview, LockPreview } from './PhonePreviews'
 import { Steps } from './Steps'
@@ -18,6 +19,7 @@ export default function WidgetsAndWatch({ navigation }) {
   const { snapshot } = usePublished()
   const now = useNow()
   const wide = useWide()
+  useEffect(() => void publishSnapshot(), [])
   // Until the first snapshot of this session, the last one published is the empty one.
   const live = snapshot?.userId ? snapshot : null
   const face = live && faceAt(live, now)
